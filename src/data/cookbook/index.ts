@@ -1,0 +1,3 @@
+import type { Cookbook } from '../../types/recipe.type';
+
+export const cookbook: Cookbook = { recipes: [], ingredientNames: {} };

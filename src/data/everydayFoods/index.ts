@@ -1,0 +1,3 @@
+import type { EverydayEntry } from '../../types/food.type';
+
+export const everydayFoods: EverydayEntry[] = [];

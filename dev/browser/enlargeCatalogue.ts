@@ -1,0 +1,26 @@
+import type { Catalogue } from '../../src/types/catalogue.type';
+import type { UsdaFood } from '../../src/types/food.type';
+
+/** Repeats the foods under new ids and names. The first copy is the real one. */
+export const repeatFoods = (foods: UsdaFood[], times: number): UsdaFood[] =>
+  Array.from({ length: times }, (_, copy) =>
+    copy === 0
+      ? foods
+      : foods.map(food => ({
+          ...food,
+          fdcId: food.fdcId + copy * 1_000_000,
+          name: `${food.name}, copy${copy}`,
+        })),
+  ).flat();
+
+/** A catalogue several times the real size, for the benchmark. */
+export const enlargeCatalogue = (
+  { version, load }: Catalogue,
+  times: number,
+): Catalogue => ({
+  version: `${version} × ${times}`,
+  async load() {
+    const content = await load();
+    return { ...content, foods: repeatFoods(content.foods, times) };
+  },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, radius, space } from '../constants/layout';
+import { palette } from '../constants/palette';
+import { arrange } from '../constants/surfaces';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  icon: IconName;
+  eyebrow: string;
+  title: string;
+  action?: ReactNode;
+}
+
+/** The header of a tab's first screen. */
+export function TabHeader({ icon, eyebrow, title, action }: Props) {
+  return (
+    <View style={[arrange.apart, styles.header]}>
+      <View style={[arrange.row, styles.lead]}>
+        <View style={styles.ring}>
+          <Icon name={icon} size={22} />
+        </View>
+        <View style={arrange.fill}>
+          <AppText variant="caption" colour="secondary">
+            {eyebrow}
+          </AppText>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+        </View>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    columnGap: space.sm,
+    rowGap: space.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: space.md,
+  },
+  lead: { flexGrow: 1, flexBasis: 150, gap: 10 },
+  ring: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: palette.bar,
+    backgroundColor: palette.card,
+  },
+});

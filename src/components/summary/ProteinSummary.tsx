@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/layout';
+import { arrange, surfaces } from '../../constants/surfaces';
+import { formatGrams, formatNumber } from '../../helpers/format.helper';
+import { shareOfReference } from '../../helpers/reference.helper';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDailyReference } from '../../hooks/useSettings';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Meter } from '../Meter';
+import { Tappable } from '../Tappable';
+import { Readout } from './Readout';
+
+interface Props {
+  label: string;
+  proteinG: number;
+  /** The big number, where one decimal of `proteinG` is not right. */
+  figure?: string;
+  /** The part eaten so far, which is then what the reference is held against. */
+  eatenG?: number;
+  children?: ReactNode;
+}
+
+function SetReferenceLink() {
+  const navigation = useAppNavigation();
+  return (
+    <Tappable
+      onPress={() =>
+        navigation.navigate('DailyReference', undefined, { pop: true })
+      }
+      style={[arrange.row, styles.link]}
+    >
+      <AppText
+        variant="small"
+        weight="semibold"
+        colour="darkAccent"
+        style={arrange.shrink}
+      >
+        Set your daily reference
+      </AppText>
+      <Icon name="chevron-forward" size={14} colour="darkAccent" />
+    </Tappable>
+  );
+}
+
+/** The dark card: an amount of protein, and its share of the daily reference. */
+export function ProteinSummary({
+  label,
+  proteinG,
+  figure = formatGrams(proteinG),
+  eatenG,
+  children,
+}: Props) {
+  const referenceG = useDailyReference();
+  const countedG = eatenG ?? proteinG;
+  // The first phrase is bold; the others make the line beneath it.
+  const [lead, ...rest] = [
+    ...(eatenG === undefined ? [] : [`${formatGrams(eatenG)} eaten`]),
+    ...(referenceG === null
+      ? []
+      : [
+          `${formatNumber(shareOfReference(countedG, referenceG).percent)}%`,
+          `of your ${referenceG} g a day`,
+        ]),
+  ];
+  return (
+    <View testID="protein-summary" style={surfaces.dark}>
+      <Readout label={label} figure={figure}>
+        {lead !== undefined && (
+          <View accessible style={styles.share}>
+            <AppText variant="heading" colour="darkText" align="right">
+              {lead}
+            </AppText>
+            {rest.length > 0 && (
+              <AppText variant="caption" colour="darkSecondary" align="right">
+                {rest.join(' ')}
+              </AppText>
+            )}
+          </View>
+        )}
+      </Readout>
+      {referenceG === null ? (
+        <SetReferenceLink />
+      ) : (
+        <Meter onDark fraction={countedG / referenceG} />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  share: { flexGrow: 1, flexShrink: 1 },
+  link: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: space.xs,
+    marginVertical: -10,
+  },
+});

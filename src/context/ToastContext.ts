@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress(): void };
+  failure?: boolean;
+}
+
+export const ToastContext = createContext<(toast: Toast) => void>(() => {});
+
+/** Gives a function that shows a passing message, in place of the one before. */
+export const useToast = () => use(ToastContext);

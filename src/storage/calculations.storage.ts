@@ -1,0 +1,79 @@
+import { MAX_SAVED } from '../helpers/calculator.helper';
+import type {
+  Calculation,
+  CalculationSummary,
+} from '../types/calculation.type';
+import type { Database, Sql } from '../types/database.type';
+import { foodsById } from './foods.storage';
+
+export async function countCalculations(sql: Sql): Promise<number> {
+  const [{ count }] = await sql.all<{ count: number }>(
+    'SELECT count(*) AS count FROM calculations',
+  );
+  return count;
+}
+
+interface SummaryRecord extends Omit<CalculationSummary, 'mainFood'> {
+  mainFoodId: number;
+}
+
+/** Newest first. SQLite does the adding up, because a full list can name thousands of foods. */
+export async function listCalculations(
+  sql: Sql,
+): Promise<CalculationSummary[]> {
+  // Beside max(), SQLite takes a bare column from the row that has the maximum.
+  const records = await sql.all<SummaryRecord>(
+    `SELECT id, name, createdAt, lineCount, goneCount, proteinG, mainFoodId
+     FROM calculations JOIN (
+       SELECT owner, count(*) AS lineCount, sum(protein IS NULL) AS goneCount,
+         total(protein) AS proteinG, max(protein), foodId AS mainFoodId
+       FROM (
+         SELECT c.rowid AS owner, fdcId AS foodId,
+           proteinPer100g * (value ->> 'grams') / 100 AS protein
+         FROM calculations c, json_each(c.lines)
+         LEFT JOIN catalogue_foods ON fdcId = value ->> 'foodId'
+       )
+       GROUP BY owner
+     ) ON owner = calculations.rowid
+     ORDER BY createdAt DESC, owner DESC`,
+  );
+  const foods = await foodsById(
+    sql,
+    records.map(record => record.mainFoodId),
+  );
+  return records.map(({ mainFoodId, ...summary }) => ({
+    ...summary,
+    mainFood: foods.get(mainFoodId) ?? null,
+  }));
+}
+
+export async function readCalculation(
+  sql: Sql,
+  id: string,
+): Promise<Calculation | null> {
+  const [record] = await sql.all<
+    Omit<Calculation, 'lines'> & { lines: string }
+  >('SELECT * FROM calculations WHERE id = ?', [id]);
+  return record ? { ...record, lines: JSON.parse(record.lines) } : null;
+}
+
+/** Gives false, and stores nothing, when there is no room. */
+export async function insertCalculation(
+  sql: Sql,
+  { id, name, lines, createdAt }: Calculation,
+): Promise<boolean> {
+  const inserted = await sql.run(
+    `INSERT INTO calculations SELECT ?, ?, ?, ?
+     WHERE (SELECT count(*) FROM calculations) < ?`,
+    [id, name, JSON.stringify(lines), createdAt, MAX_SAVED],
+  );
+  return inserted > 0;
+}
+
+/** Gives what was deleted, so that it can be put back. */
+export const deleteCalculation = (db: Database, id: string) =>
+  db.transaction(async tx => {
+    const calculation = await readCalculation(tx, id);
+    await tx.run('DELETE FROM calculations WHERE id = ?', [id]);
+    return calculation;
+  });

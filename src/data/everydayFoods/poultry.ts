@@ -1,0 +1,31 @@
+import type { Row } from './row';
+
+// prettier-ignore
+export const poultry: Row[] = [
+  [171077, 'Chicken breast, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
+  [171534, 'Chicken breast, grilled', '3 oz', 85, 'meat', 'ready'],
+  [171054, 'Chicken, skinless, roasted', '1 cup', 140, 'meat', 'ready'],
+  [171450, 'Chicken, with skin, roasted', '3 oz', 85, 'meat', 'ready'],
+  [171447, 'Chicken, whole, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
+  [172388, 'Chicken thigh, skinless, roasted', '1 thigh', 116, 'meat', 'ready'],
+  [173627, 'Chicken thigh, skinless, raw', '1 thigh', 149, 'meat', 'avoidInPregnancy'],
+  [173625, 'Chicken thigh, with skin, roasted', '1 thigh', 137, 'meat', 'ready'],
+  [172385, 'Chicken thigh, with skin, raw', '1 thigh', 193, 'meat', 'avoidInPregnancy'],
+  [173612, 'Chicken drumstick, roasted', '1 drumstick', 105, 'meat', 'ready'],
+  [172373, 'Chicken drumstick, raw', '1 drumstick', 133, 'meat', 'avoidInPregnancy'],
+  [173630, 'Chicken wings, roasted', '3 oz', 85, 'meat', 'ready'],
+  [172390, 'Chicken wings, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
+  [173617, 'Chicken leg, roasted', '3 oz', 85, 'meat', 'ready'],
+  [171518, 'Rotisserie chicken breast, cooked', '3 oz', 85, 'meat', 'ready'],
+  [171117, 'Ground chicken, cooked', '3 oz', 85, 'meat', 'ready'],
+  [171116, 'Ground chicken, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
+  [171110, 'Chicken, canned', '3 oz', 85, 'meat', 'ready'],
+  [171061, 'Chicken liver, cooked', '3 oz', 85, 'meat', 'ready', 'avoidInPregnancy'],
+  [171481, 'Turkey, skinless, roasted', '3 oz', 85, 'meat', 'ready'],
+  [171098, 'Turkey breast, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
+  [171506, 'Ground turkey, cooked', '3 oz', 85, 'meat', 'ready'],
+  [171505, 'Ground turkey, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
+  [171494, 'Turkey leg, roasted', '3 oz', 85, 'meat', 'ready'],
+  [172411, 'Duck, skinless, roasted', '1 cup', 140, 'meat', 'ready'],
+  [171510, 'Duck breast, with skin, roasted', '3 oz', 85, 'meat', 'ready'],
+];

@@ -8,6 +8,7 @@ import {
 } from '../../helpers/format.helper';
 import type { Nutrients } from '../../types/food.type';
 import { AppText } from '../AppText';
+import { DarkSection } from './DarkSection';
 
 function Tile({ label, value }: { label: string; value: string }) {
   return (
@@ -25,7 +26,7 @@ function Tile({ label, value }: { label: string; value: string }) {
 /** The core nutrients beside protein, for a dark card. They wrap in pairs, so none stands alone. */
 export function NutrientTiles({ nutrients }: { nutrients: Nutrients }) {
   return (
-    <View style={[styles.tiles, styles.ruled]}>
+    <DarkSection style={styles.tiles}>
       <View style={styles.tiles}>
         <Tile label="Energy" value={formatEnergy(nutrients.energyKcal)} />
         <Tile label="Fat" value={formatGrams(nutrients.fatG)} />
@@ -34,7 +35,7 @@ export function NutrientTiles({ nutrients }: { nutrients: Nutrients }) {
         <Tile label="Carbs" value={formatGrams(nutrients.carbG)} />
         <Tile label="Fibre" value={formatFibre(nutrients)} />
       </View>
-    </View>
+    </DarkSection>
   );
 }
 
@@ -45,12 +46,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     gap: 6,
-  },
-  ruled: {
-    marginTop: space.xs,
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderColor: palette.darkTile,
   },
   tile: {
     flexGrow: 1,

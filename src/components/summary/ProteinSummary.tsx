@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/layout';
-import { arrange, surfaces } from '../../constants/surfaces';
+import { surfaces } from '../../constants/surfaces';
 import { formatGrams, formatNumber } from '../../helpers/format.helper';
 import { shareOfReference } from '../../helpers/reference.helper';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDailyReference } from '../../hooks/useSettings';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { Meter } from '../Meter';
-import { Tappable } from '../Tappable';
+import { DarkLink } from './DarkLink';
 import { Readout } from './Readout';
 
 interface Props {
@@ -22,28 +20,6 @@ interface Props {
   children?: ReactNode;
 }
 
-function SetReferenceLink() {
-  const navigation = useAppNavigation();
-  return (
-    <Tappable
-      onPress={() =>
-        navigation.navigate('DailyReference', undefined, { pop: true })
-      }
-      style={[arrange.row, styles.link]}
-    >
-      <AppText
-        variant="small"
-        weight="semibold"
-        colour="darkAccent"
-        style={arrange.shrink}
-      >
-        Set your daily reference
-      </AppText>
-      <Icon name="chevron-forward" size={14} colour="darkAccent" />
-    </Tappable>
-  );
-}
-
 /** The dark card: an amount of protein, and its share of the daily reference. */
 export function ProteinSummary({
   label,
@@ -52,6 +28,7 @@ export function ProteinSummary({
   eatenG,
   children,
 }: Props) {
+  const navigation = useAppNavigation();
   const referenceG = useDailyReference();
   const countedG = eatenG ?? proteinG;
   // The first phrase is bold; the others make the line beneath it.
@@ -81,7 +58,12 @@ export function ProteinSummary({
         )}
       </Readout>
       {referenceG === null ? (
-        <SetReferenceLink />
+        <DarkLink
+          label="Set your daily reference"
+          onPress={() =>
+            navigation.navigate('DailyReference', undefined, { pop: true })
+          }
+        />
       ) : (
         <Meter onDark fraction={countedG / referenceG} />
       )}
@@ -92,10 +74,4 @@ export function ProteinSummary({
 
 const styles = StyleSheet.create({
   share: { flexGrow: 1, flexShrink: 1 },
-  link: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    gap: space.xs,
-    marginVertical: -10,
-  },
 });

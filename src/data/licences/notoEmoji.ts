@@ -1,4 +1,5 @@
-
+/** Covers the pictures in src/assets/images/foods, drawn from Google's Noto emoji. */
+export const notoEmojiLicence = `
                                  Apache License
                            Version 2.0, January 2004
                         http://www.apache.org/licenses/
@@ -200,3 +201,4 @@
    WITHOUT WARRANTIES OR CONDITIONS OF ANY KIND, either express or implied.
    See the License for the specific language governing permissions and
    limitations under the License.
+`;

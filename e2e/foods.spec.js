@@ -9,8 +9,7 @@ import {
 } from './support/app';
 import { expect, test } from './support/fixtures';
 
-const resultCount = page =>
-  page.getByRole('status').filter({ hasText: 'protein per 100 g' });
+const resultCount = page => page.getByTestId('food-count');
 const choice = (page, name) => page.getByRole('radio', { name });
 const scrollTop = page =>
   page.getByTestId('food-list').evaluate(list => list.scrollTop);

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '../helpers/search/words.helper';
 import type { SearchText } from '../hooks/useSearchText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -13,6 +14,11 @@ export function SearchField({
       placeholder={props.label}
       value={search.typed}
       onChangeText={search.type}
+      error={
+        search.typed.trim().length > MAX_SEARCH_LENGTH
+          ? `A search is at most ${MAX_SEARCH_LENGTH} characters. The rest is left out.`
+          : undefined
+      }
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

@@ -1,9 +1,10 @@
-import { applyFilters, hasFilters } from '../helpers/search/foodFilter.helper';
-import { matchEntries } from '../helpers/search/wordIndex.helper';
+import { hasFilters } from '../helpers/search/foodFilter.helper';
+import { lookUpFoods } from '../helpers/search/foodSearch.helper';
 import type { Sql } from '../types/database.type';
 import type {
   FoodFilters,
   FoodIndex,
+  FoodLookup,
   FoodSearchResult,
 } from '../types/search.type';
 import { readBandCounts } from './catalogue/foodIndex.storage';
@@ -14,12 +15,10 @@ const PAGE_SIZE = 50;
 export const ranksOfPage = (ranks: number[], page: number) =>
   ranks.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE);
 
-async function everyFood(sql: Sql) {
+async function everyFood(sql: Sql): Promise<FoodLookup> {
   const counts = await readBandCounts(sql);
-  return {
-    counts,
-    ranks: Array.from({ length: counts.all }, (_, rank) => rank),
-  };
+  const ranks = new Array<number>(counts.all).fill(0).map((_, rank) => rank);
+  return { ranks, counts, everydayRanks: [], otherNames: [], wayOut: null };
 }
 
 /** `loadIndex` is called only when there is something to look up, which keeps it out of launch. */
@@ -29,13 +28,20 @@ export async function searchFoods(
   text: string,
   filters: FoodFilters,
 ): Promise<FoodSearchResult> {
-  const index =
-    text.trim() !== '' || hasFilters(filters) ? await loadIndex() : null;
-  const found = index
-    ? applyFilters(index, matchEntries(index, text), filters)
-    : await everyFood(sql);
+  const { everydayRanks, ...lookup } =
+    text !== '' || hasFilters(filters)
+      ? lookUpFoods(await loadIndex(), text, filters)
+      : await everyFood(sql);
+
+  // One read serves both the first page and the strip. It answers in rank order.
+  const pageRanks = ranksOfPage(lookup.ranks, 0);
+  const wanted = [...new Set([...pageRanks, ...everydayRanks])].sort(
+    (a, b) => a - b,
+  );
+  const foods = await foodsAtRanks(sql, wanted);
   return {
-    ...found,
-    firstPage: await foodsAtRanks(sql, ranksOfPage(found.ranks, 0)),
+    ...lookup,
+    firstPage: foods.slice(0, pageRanks.length),
+    everydayMatches: everydayRanks.map(rank => foods[wanted.indexOf(rank)]),
   };
 }

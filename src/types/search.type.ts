@@ -13,7 +13,8 @@ export type BandCounts = Record<Band | 'all', number>;
 /** Where each distinct word stands, in entries numbered from 0. */
 export interface WordIndex {
   size: number;
-  words: string[];
+  /** Each word, and its number. */
+  words: Map<string, number>;
   /** Word `n` owns `places` from `starts[n]` up to `starts[n + 1]`. */
   starts: Uint32Array;
   places: Uint32Array;
@@ -26,13 +27,42 @@ export interface FoodFacets {
   scopes: Uint8Array;
 }
 
-/** Its entries are ranks: positions in the protein order, from 0. */
-export interface FoodIndex extends WordIndex, FoodFacets {}
+export interface EverydayNames {
+  rank: number;
+  name: string;
+  plainName: string;
+}
 
-export interface FoodSearchResult {
+/** Its entries are ranks: positions in the protein order, from 0. */
+export interface FoodIndex extends WordIndex, FoodFacets {
+  /** Among foods of one kind, the most usual comes first. */
+  everyday: EverydayNames[];
+}
+
+export interface FoodQuery {
+  text: string;
+  filters: FoodFilters;
+}
+
+/** A search that is sure to have results, offered in place of one that has none. */
+export interface WayOut extends FoodQuery {
+  /** The matches that only the filters hid. With none, the text has been mended. */
+  hiddenCount: number;
+}
+
+export interface FoodLookup {
   /** Every food found, in protein order. */
   ranks: number[];
   /** What each band would list, under the search and the other filters. */
   counts: BandCounts;
+  /** The everyday foods that fit best, the best first. */
+  everydayRanks: number[];
+  /** What else was searched for. */
+  otherNames: string[];
+  wayOut: WayOut | null;
+}
+
+export interface FoodSearchResult extends Omit<FoodLookup, 'everydayRanks'> {
   firstPage: Food[];
+  everydayMatches: Food[];
 }

@@ -1,17 +1,15 @@
 import { memo, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space, TARGET } from '../../constants/layout';
-import { arrange } from '../../constants/surfaces';
-import { formatCount } from '../../helpers/format.helper';
+import { View } from 'react-native';
 import { NO_FILTERS } from '../../helpers/search/foodFilter.helper';
 import { useOpenFood } from '../../hooks/useAppNavigation';
 import { useFoodSearch } from '../../hooks/useFoodSearch';
 import type { FoodFilters } from '../../types/search.type';
-import { LiveText } from '../LiveText';
 import type { ListSlot } from '../PinnedSearchLayout';
 import { BandFilter } from './BandFilter';
 import { FoodResults } from './FoodResults';
 import { GroupChips } from './GroupChips';
+import { ResultsLead } from './ResultsLead';
+import { ScopeFilter } from './ScopeFilter';
 
 interface Props extends ListSlot {
   text: string;
@@ -38,36 +36,29 @@ export const FoodBrowser = memo(function FoodBrowser({
     <FoodResults
       search={search}
       onPick={openFood}
-      onRestart={newText => {
-        setFilters(NO_FILTERS);
-        onReplaceText(newText);
+      onSearch={query => {
+        setFilters(query.filters);
+        onReplaceText(query.text);
       }}
       onScroll={onScroll}
       ListHeaderComponent={
         <View style={{ paddingTop: headroom }}>
-          <View style={styles.filters}>
+          <ResultsLead
+            result={search.result}
+            onPick={openFood}
+            besideCount={
+              <ScopeFilter scope={filters.scope} onChange={changeFilters} />
+            }
+          >
             <GroupChips groupId={filters.groupId} onChange={changeFilters} />
             <BandFilter
               band={filters.band}
               counts={search.result?.counts}
               onChange={changeFilters}
             />
-          </View>
-          <View style={[arrange.apart, styles.count]}>
-            {search.result && (
-              <LiveText
-                variant="caption"
-                colour="secondary"
-              >{`${formatCount(search.result.ranks.length, 'food')} · protein per 100 g`}</LiveText>
-            )}
-          </View>
+          </ResultsLead>
         </View>
       }
     />
   );
-});
-
-const styles = StyleSheet.create({
-  filters: { gap: space.sm },
-  count: { minHeight: TARGET, alignContent: 'center' },
 });

@@ -4,21 +4,19 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { GUTTER, space } from '../../constants/layout';
 import type { FoodSearch } from '../../hooks/useFoodSearch';
 import type { Food } from '../../types/food.type';
-import { Button } from '../Button';
+import type { FoodQuery } from '../../types/search.type';
 import { Disclaimer } from '../Disclaimer';
 import { ReadFailure } from '../Loaded';
+import { rowListProps, rowSpacing } from '../rowList';
 import { Skeleton } from '../Skeleton';
-import { StateMessage } from '../StateMessage';
 import { FoodRow } from './FoodRow';
+import { NoFoods } from './NoFoods';
 
 const AnimatedList = Animated.createAnimatedComponent(FlashList<Food>);
-// Holding the visible row in place would leave a new search scrolled down.
-const NO_ANCHORING = { disabled: true };
 const keyOf = (food: Food) => String(food.fdcId);
 
 interface Props extends Pick<
@@ -27,17 +25,11 @@ interface Props extends Pick<
 > {
   search: FoodSearch;
   onPick(food: Food): void;
-  /** Starts over with this text and no filters. */
-  onRestart(text: string): void;
+  onSearch(query: FoodQuery): void;
 }
 
 /** The ranked rows of a search, or what to do when there are none. */
-export function FoodResults({
-  search,
-  onPick,
-  onRestart,
-  ...listProps
-}: Props) {
+export function FoodResults({ search, onPick, onSearch, ...listProps }: Props) {
   const { result, foods, loadMore, isError, retry } = search;
   const list = useRef<FlashListRef<Food>>(null);
 
@@ -47,7 +39,7 @@ export function FoodResults({
 
   const renderRow = useCallback(
     ({ item }: { item: Food }) => (
-      <View style={styles.row}>
+      <View style={rowSpacing}>
         <FoodRow food={item} onPress={onPick} />
       </View>
     ),
@@ -59,23 +51,12 @@ export function FoodResults({
     if (!result) return <Skeleton rows={6} />;
     if (foods.length < result.ranks.length) return <Skeleton rows={2} />;
     if (foods.length > 0) return <Disclaimer />;
-    return (
-      <StateMessage
-        icon="search"
-        title="No foods match"
-        detail="Check the spelling, or try fewer words."
-      >
-        <Button
-          kind="soft"
-          label="Clear filters"
-          onPress={() => onRestart('')}
-        />
-      </StateMessage>
-    );
+    return <NoFoods wayOut={result.wayOut} onSearch={onSearch} />;
   }
 
   return (
     <AnimatedList
+      {...rowListProps}
       {...listProps}
       ref={list}
       testID="food-list"
@@ -85,15 +66,6 @@ export function FoodResults({
       ListFooterComponent={footer()}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={styles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
-  row: { paddingBottom: space.sm },
-});

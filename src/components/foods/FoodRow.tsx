@@ -4,6 +4,7 @@ import { radius, space } from '../../constants/layout';
 import { palette } from '../../constants/palette';
 import { arrange, surfaces } from '../../constants/surfaces';
 import { BANDS } from '../../helpers/band.helper';
+import { shortName } from '../../helpers/foodName.helper';
 import { formatProteinPer100g } from '../../helpers/format.helper';
 import { describeServingProtein } from '../../helpers/serving.helper';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -15,20 +16,24 @@ import { FoodTags } from './FoodTags';
 
 interface Props extends Omit<TappableProps, 'onPress' | 'children' | 'style'> {
   food: Food;
+  /** Under its plain name, where it has one. */
+  plain?: boolean;
   onPress(food: Food): void;
 }
 
 export const FoodRow = memo(function FoodRow({
   food,
+  plain,
   onPress,
   ...props
 }: Props) {
   const largeText = useLargeText();
+  const name = plain ? shortName(food) : food.name;
   const protein = formatProteinPer100g(food.proteinPer100g);
   const serving =
     food.everyday && describeServingProtein(food, food.everyday.serving);
   const spoken = [
-    food.name,
+    name,
     `${protein} g protein per 100 g`,
     BANDS[food.band].badge,
     food.groupName,
@@ -44,7 +49,7 @@ export const FoodRow = memo(function FoodRow({
     >
       {!largeText && <FoodPicture picture={food.picture} />}
       <View style={[!largeText && arrange.fill, styles.words]}>
-        <AppText weight="semibold">{food.name}</AppText>
+        <AppText weight="semibold">{name}</AppText>
         <FoodTags food={food} />
         {serving !== null && (
           <AppText variant="caption" weight="semibold" colour="brand">

@@ -1,14 +1,34 @@
 import { memo, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { GUTTER, space } from '../../constants/layout';
+import type { ScrollView } from 'react-native';
 import { useFoodGroups } from '../../hooks/useFoods';
+import type { FoodGroup } from '../../types/food.type';
 import { Chip } from '../Chip';
+import { SideScroller } from '../SideScroller';
 import { FoodEmoji } from './FoodPicture';
 
 interface Props {
   groupId: number | null;
   onChange(change: { groupId: number | null }): void;
 }
+
+const GroupChip = memo(function GroupChip({
+  group,
+  selected,
+  onChange,
+}: {
+  group: FoodGroup;
+  selected: boolean;
+  onChange: Props['onChange'];
+}) {
+  return (
+    <Chip
+      label={group.name}
+      picture={<FoodEmoji picture={group.picture} />}
+      selected={selected}
+      onPress={() => onChange({ groupId: group.id })}
+    />
+  );
+});
 
 export const GroupChips = memo(function GroupChips({
   groupId,
@@ -23,35 +43,20 @@ export const GroupChips = memo(function GroupChips({
   }, [groupId]);
 
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      role="radiogroup"
-      aria-label="Food group"
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.edgeToEdge}
-      contentContainerStyle={styles.chips}
-    >
+    <SideScroller ref={scroller} role="radiogroup" aria-label="Food group">
       <Chip
         label="All"
         selected={groupId === null}
         onPress={() => onChange({ groupId: null })}
       />
       {groups.map(group => (
-        <Chip
+        <GroupChip
           key={group.id}
-          label={group.name}
-          picture={<FoodEmoji picture={group.picture} />}
+          group={group}
           selected={group.id === groupId}
-          onPress={() => onChange({ groupId: group.id })}
+          onChange={onChange}
         />
       ))}
-    </ScrollView>
+    </SideScroller>
   );
-});
-
-const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -GUTTER },
-  chips: { gap: space.sm, paddingHorizontal: GUTTER },
 });

@@ -23,6 +23,7 @@ export function buildFoodIndex(
   everydayFoods: EverydayEntry[],
 ): FoodIndex {
   const diets = new Map(everydayFoods.map(food => [food.fdcId, food.diet]));
+  const ranks = new Map(ranked.map((food, rank) => [food.fdcId, rank]));
   const facet = (of: (food: UsdaFood) => number) =>
     new Uint8Array(ranked.map(of));
   return {
@@ -35,5 +36,11 @@ export function buildFoodIndex(
     bands: facet(food => BAND_ORDER.indexOf(bandOf(food.proteinPer100g))),
     groups: facet(food => food.groupId),
     scopes: facet(food => scopeLevel(diets.get(food.fdcId))),
+    everyday: everydayFoods.flatMap(({ fdcId, plainName }) => {
+      const rank = ranks.get(fdcId);
+      return rank === undefined
+        ? []
+        : { rank, name: ranked[rank].name, plainName };
+    }),
   };
 }

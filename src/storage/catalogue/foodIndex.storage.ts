@@ -2,6 +2,7 @@ import {
   applyFilters,
   NO_FILTERS,
 } from '../../helpers/search/foodFilter.helper';
+import { numberWords } from '../../helpers/search/wordIndex.helper';
 import type { Sql } from '../../types/database.type';
 import type {
   BandCounts,
@@ -11,6 +12,7 @@ import type {
 
 interface IndexRow extends FoodFacets {
   words: string;
+  everyday: string;
   starts: Uint8Array;
   places: Uint8Array;
 }
@@ -23,16 +25,20 @@ const toNumbers = (bytes: Uint8Array) =>
 /** Stores the index as one row. The band counts stand apart, so that launch need not read it. */
 export async function writeFoodIndex(tx: Sql, index: FoodIndex) {
   await tx.exec(`
-    CREATE TABLE catalogue_index (words TEXT, starts BLOB, places BLOB, bands BLOB, "groups" BLOB, scopes BLOB);
+    CREATE TABLE catalogue_index (
+      words TEXT, starts BLOB, places BLOB,
+      bands BLOB, "groups" BLOB, scopes BLOB, everyday TEXT
+    );
     CREATE TABLE catalogue_band_counts (json TEXT NOT NULL);
   `);
-  await tx.run('INSERT INTO catalogue_index VALUES (?, ?, ?, ?, ?, ?)', [
-    index.words.join(' '),
+  await tx.run('INSERT INTO catalogue_index VALUES (?, ?, ?, ?, ?, ?, ?)', [
+    [...index.words.keys()].join(' '),
     toBytes(index.starts),
     toBytes(index.places),
     index.bands,
     index.groups,
     index.scopes,
+    JSON.stringify(index.everyday),
   ]);
   const { counts } = applyFilters(
     index,
@@ -49,7 +55,8 @@ export async function readFoodIndex(sql: Sql): Promise<FoodIndex> {
   return {
     ...row,
     size: row.bands.length,
-    words: row.words.split(' '),
+    words: numberWords(row.words.split(' ')),
+    everyday: JSON.parse(row.everyday),
     starts: toNumbers(row.starts),
     places: toNumbers(row.places),
   };

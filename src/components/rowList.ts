@@ -1,0 +1,19 @@
+import { Keyboard, StyleSheet } from 'react-native';
+import { GUTTER, space } from '../constants/layout';
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
+  row: { paddingBottom: space.sm },
+});
+
+/** Goes around each row of a FlashList, which has no `gap`. */
+export const rowSpacing = styles.row;
+
+/** The settings that every FlashList of rows shares. */
+export const rowListProps = {
+  contentContainerStyle: styles.content,
+  keyboardShouldPersistTaps: 'handled',
+  onScrollBeginDrag: () => Keyboard.dismiss(),
+  // Holding the visible row in place would leave new results scrolled down.
+  maintainVisibleContentPosition: { disabled: true },
+} as const;

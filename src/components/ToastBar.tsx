@@ -12,9 +12,11 @@ import { Tappable } from './Tappable';
 
 export function ToastBar({
   toast: { message, action, failure },
+  onAction,
   onDismiss,
 }: {
   toast: Toast;
+  onAction(): void;
   onDismiss(): void;
 }) {
   return (
@@ -29,13 +31,7 @@ export function ToastBar({
         </LiveText>
         <View style={[arrange.row, styles.actions]}>
           {action && (
-            <Tappable
-              style={styles.action}
-              onPress={() => {
-                onDismiss();
-                action.onPress();
-              }}
-            >
+            <Tappable style={styles.action} onPress={onAction}>
               <AppText weight="bold" colour="darkAccent">
                 {action.label}
               </AppText>

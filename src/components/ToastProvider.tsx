@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
   useId,
   useState,
@@ -15,37 +16,51 @@ const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 10_000;
 
 interface Outlets {
-  toast: Toast | null;
-  dismiss(): void;
+  bar: ReactNode;
   topmost: string | undefined;
   setOutlets: Dispatch<SetStateAction<string[]>>;
 }
 
 const OutletsContext = createContext<Outlets | null>(null);
 
+const offersUndo = (toast: Toast) => toast.action?.label === 'Undo';
+
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const [toast, setToast] = useState<Toast | null>(null);
+  // Undo toasts pile up, so that several quick removals can all be undone, the latest first.
+  const [pile, setPile] = useState<Toast[]>([]);
   const [outlets, setOutlets] = useState<string[]>([]);
+  const toast = pile.at(-1);
+  const show = useCallback(
+    (next: Toast) =>
+      setPile(older => [
+        ...(offersUndo(next) ? older.filter(offersUndo) : []),
+        next,
+      ]),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(
-      () => setToast(null),
+      () => setPile([]),
       toast.action || toast.failure ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
     );
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const bar = toast && (
+    <ToastBar
+      toast={toast}
+      onAction={() => {
+        setPile(older => older.filter(other => other !== toast));
+        toast.action?.onPress();
+      }}
+      onDismiss={() => setPile([])}
+    />
+  );
   return (
-    <ToastContext value={setToast}>
-      <OutletsContext
-        value={{
-          toast,
-          dismiss: () => setToast(null),
-          topmost: outlets.at(-1),
-          setOutlets,
-        }}
-      >
+    <ToastContext value={show}>
+      <OutletsContext value={{ bar, topmost: outlets.at(-1), setOutlets }}>
         {children}
       </OutletsContext>
     </ToastContext>
@@ -57,14 +72,12 @@ export function ToastOutlet() {
   const id = useId();
   const outlets = use(OutletsContext);
   if (!outlets) throw new Error('ToastOutlet needs a ToastProvider above it.');
-  const { toast, dismiss, topmost, setOutlets } = outlets;
+  const { bar, topmost, setOutlets } = outlets;
 
   useEffect(() => {
     setOutlets(ids => [...ids, id]);
     return () => setOutlets(ids => ids.filter(other => other !== id));
   }, [id, setOutlets]);
 
-  return toast && topmost === id ? (
-    <ToastBar toast={toast} onDismiss={dismiss} />
-  ) : null;
+  return topmost === id ? bar : null;
 }

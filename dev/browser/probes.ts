@@ -1,6 +1,6 @@
 import { bandOf } from '../../src/helpers/band.helper';
 import { NO_FILTERS } from '../../src/helpers/search/foodFilter.helper';
-import { inProteinOrder } from '../../src/helpers/search/foodIndex.helper';
+import { sortByProtein } from '../../src/helpers/search/foodIndex.helper';
 import { readFoodIndex } from '../../src/storage/catalogue/foodIndex.storage';
 import { searchFoods } from '../../src/storage/foodSearch.storage';
 import { queuedDatabase } from '../../src/storage/queuedDatabase';
@@ -31,7 +31,7 @@ function searchByScanning(foods: UsdaFood[], text: string) {
   });
   const counts = { high26: 0, mid10: 0, low5: 0, veryLow: 0 };
   for (const food of found) counts[bandOf(food.proteinPer100g)]++;
-  return { counts, firstPage: inProteinOrder(found).slice(0, 50) };
+  return { counts, firstPage: sortByProtein(found).slice(0, 50) };
 }
 
 async function meanMs<Input>(inputs: Input[], work: (input: Input) => unknown) {

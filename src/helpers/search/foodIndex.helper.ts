@@ -4,16 +4,18 @@ import { BAND_ORDER, bandOf } from '../band.helper';
 import { scopeLevel } from './foodFilter.helper';
 import { buildWordIndex } from './wordIndex.helper';
 
-function byName(a: UsdaFood, b: UsdaFood) {
+type SortKey = Pick<UsdaFood, 'fdcId' | 'name' | 'proteinPer100g'>;
+
+function compareNames(a: SortKey, b: SortKey) {
   const first = a.name.toLowerCase();
   const second = b.name.toLowerCase();
   return first === second ? a.fdcId - b.fdcId : first < second ? -1 : 1;
 }
 
 /** Most protein first; ties by name, ignoring case because brand names are in capitals. */
-export const inProteinOrder = <T extends UsdaFood>(foods: T[]): T[] =>
+export const sortByProtein = <T extends SortKey>(foods: T[]): T[] =>
   [...foods].sort(
-    (a, b) => b.proteinPer100g - a.proteinPer100g || byName(a, b),
+    (a, b) => b.proteinPer100g - a.proteinPer100g || compareNames(a, b),
   );
 
 /** Indexes foods, given in protein order, under their USDA and plain names. */

@@ -1,6 +1,6 @@
 import {
   buildFoodIndex,
-  inProteinOrder,
+  sortByProtein,
 } from '../../helpers/search/foodIndex.helper';
 import type { CatalogueContent } from '../../types/catalogue.type';
 import type { Sql } from '../../types/database.type';
@@ -40,7 +40,7 @@ export async function installFoods(
   tx: Sql,
   { foods, groups, everydayFoods, cookbook }: CatalogueContent,
 ) {
-  const ranked = inProteinOrder(foods);
+  const ranked = sortByProtein(foods);
   const plainNames = new Map([
     ...Object.entries(cookbook.ingredientNames).map(
       ([fdcId, name]) => [Number(fdcId), name] as const,

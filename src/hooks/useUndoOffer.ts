@@ -1,0 +1,24 @@
+import { useCallback } from 'react';
+import { useToast } from '../context/ToastContext';
+
+/** Gives a function that says what was done and offers Undo. An Undo that fails is offered again, so nothing is lost. */
+export function useUndoOffer() {
+  const toast = useToast();
+  return useCallback(
+    (message: string, undo: () => Promise<{ ok: boolean }>) => {
+      const action = {
+        label: 'Undo',
+        async onPress() {
+          if ((await undo()).ok) return;
+          toast({
+            message: "Couldn't undo that. Please try again.",
+            failure: true,
+            action,
+          });
+        },
+      };
+      toast({ message, action });
+    },
+    [toast],
+  );
+}

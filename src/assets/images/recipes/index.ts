@@ -1,0 +1,2 @@
+// Written by `npm run draw:recipes`.
+export const recipeImages: Record<string, number> = {};

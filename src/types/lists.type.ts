@@ -4,34 +4,36 @@ export interface Favourite {
   foodId: number;
   /** USDA's name when the food was starred. */
   name: string;
-  /** Null once the food has left the catalogue. */
+  /** Null if `foodId` is not in the current catalogue. */
   food: Food | null;
   addedAt: string;
 }
 
-/** A grocery row. Its position is its place in the list. */
+/** A grocery row. Its stored `position` is its index in the list. */
 export interface GroceryItem {
   id: string;
-  /** Null for a row that the user typed. */
+  /** Null for a custom item. */
   foodId: number | null;
   label: string;
   quantityText: string;
   checked: boolean;
   createdAt: string;
-  foodGone: boolean;
+  /** True if `foodId` is set but is not in the current catalogue. */
+  isFoodMissing: boolean;
 }
 
-export type GroceryEdit = (list: GroceryItem[]) => GroceryItem[];
+/** A pure function from the current list to the next. */
+export type GroceryEdit = (items: GroceryItem[]) => GroceryItem[];
 
-/** The stored list on either side of an edit. */
+/** The stored list before and after one edit. Unchanged items are the same objects in both. */
 export interface GroceryChange {
   before: GroceryItem[];
   after: GroceryItem[];
 }
 
 export interface GroceryAddition {
-  /** The row to append, unless the list has one for the same thing. */
+  /** Appended unless the list has a duplicate of it. */
   item: GroceryItem;
-  /** How much a recipe needs. */
+  /** A recipe's amount, merged into the row's `quantityText`. */
   grams?: number;
 }

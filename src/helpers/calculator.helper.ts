@@ -13,20 +13,18 @@ import { nutrientsIn, sumNutrients } from './nutrients.helper';
 import { parseGrams } from './typedNumber.helper';
 
 export const MAX_LINES = 100;
-export const MAX_SAVED = 100;
+export const LINE_LIMIT_MESSAGE = `The calculator holds up to ${MAX_LINES} foods. Remove one to make room.`;
 
-export const CALCULATOR_FULL = `The calculator holds up to ${MAX_LINES} foods. Remove one to add another.`;
-
-export const startingGrams = (food: Food) =>
+export const getDefaultGrams = (food: Food) =>
   food.everyday?.serving.grams ?? 100;
 
-export const lineFor = ({ food, grams }: FoodAmount): SavedLine => ({
+export const createSavedLine = ({ food, grams }: FoodAmount): SavedLine => ({
   foodId: food.fdcId,
   name: shortName(food),
   grams,
 });
 
-function workOut(line: LineWithFood): CalculatorLine {
+function calculateLine(line: LineWithFood): CalculatorLine {
   const amount = parseGrams(line.amountText);
   const grams = amount.kind === 'number' ? amount.value : null;
   const nutrients =
@@ -37,8 +35,9 @@ function workOut(line: LineWithFood): CalculatorLine {
 const isCounted = (line: CalculatorLine): line is CountedLine =>
   line.nutrients !== null;
 
-export function tally(stored: LineWithFood[]): Tally {
-  const lines = stored.map(workOut);
+/** Sums unrounded nutrients over the lines that have a catalogue food and a valid amount. */
+export function calculateTotals(storedLines: LineWithFood[]): Tally {
+  const lines = storedLines.map(calculateLine);
   const counted = lines.filter(isCounted);
   return {
     lines,
@@ -47,14 +46,18 @@ export function tally(stored: LineWithFood[]): Tally {
   };
 }
 
-/** Says what the total leaves out and why, or gives null if it is whole. */
-export function describeLeftOut({ lines, counted }: Tally): string | null {
-  const gone = lines.filter(line => line.food === null).length;
-  const unreadable = lines.length - counted.length - gone;
+/** Returns the message for lines excluded from the total, or null if there are none. */
+export function describeExcludedLines({
+  lines,
+  counted,
+}: Tally): string | null {
+  const missingFoodCount = lines.filter(line => line.food === null).length;
+  const invalidAmountCount = lines.length - counted.length - missingFoodCount;
   const reasons = [
-    unreadable > 0 &&
-      `${formatCount(unreadable, 'food')} without a valid amount`,
-    gone > 0 && `${formatCount(gone, 'food')} no longer in the catalogue`,
+    invalidAmountCount > 0 &&
+      `${formatCount(invalidAmountCount, 'food')} without a valid amount`,
+    missingFoodCount > 0 &&
+      `${formatCount(missingFoodCount, 'food')} no longer in the catalogue`,
   ].filter(Boolean);
   return reasons.length > 0
     ? `Left out of the total: ${reasons.join(' and ')}.`

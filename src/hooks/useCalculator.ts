@@ -4,11 +4,10 @@ import { useMemo } from 'react';
 import { useAppParts } from '../context/AppPartsContext';
 import { useToast } from '../context/ToastContext';
 import {
-  CALCULATOR_FULL,
-  lineFor,
-  MAX_LINES,
-  startingGrams,
-  tally,
+  calculateTotals,
+  createSavedLine,
+  getDefaultGrams,
+  LINE_LIMIT_MESSAGE,
 } from '../helpers/calculator.helper';
 import { asTyped } from '../helpers/typedNumber.helper';
 import {
@@ -18,58 +17,67 @@ import {
 } from '../storage/calculatorLines.storage';
 import type {
   FoodAmount,
+  LinesEdit,
   LineWithFood,
   SavedLine,
   StoredLine,
 } from '../types/calculation.type';
 import type { Food } from '../types/food.type';
 import { useStoredWrite } from './useStoredWrite';
+import { useUndoOffer } from './useUndoOffer';
 
 const LINES_KEY = ['calculatorLines'];
 
-/** The working lines, those of them that count, and their total. */
+/** The working lines, the subset included in the total, and the total. */
 export function useCalculator() {
   const { db } = useAppParts();
   return useQuery({
     queryKey: LINES_KEY,
     queryFn: () => readLines(db),
-    select: tally,
+    select: calculateTotals,
+    gcTime: Infinity,
   });
 }
 
-const newLine = ({ foodId, name, grams }: SavedLine): StoredLine => ({
+const createStoredLine = ({ foodId, name, grams }: SavedLine): StoredLine => ({
   id: randomUUID(),
   foodId,
   name,
   amountText: asTyped(grams),
 });
 
-/** Each action gives whether it was stored, and has told the user if it was not. */
+/** Each action resolves to true if it was stored. On failure it shows a toast. */
 export function useCalculatorActions() {
   const write = useStoredWrite<LineWithFood[]>(LINES_KEY);
   const toast = useToast();
+  const offerUndo = useUndoOffer();
 
   return useMemo(() => {
-    /** Gives the lines as they were before, or null if nothing changed. */
-    async function edit(
-      change: (lines: StoredLine[]) => StoredLine[],
-      preview?: (lines: LineWithFood[]) => LineWithFood[],
+    /** Returns the previous lines, or null if `edit` was not stored. */
+    async function applyEdit(
+      edit: LinesEdit,
+      optimisticUpdate?: (lines: LineWithFood[]) => LineWithFood[],
     ) {
-      const outcome = await write(db => editLines(db, change), preview);
+      const outcome = await write(db => editLines(db, edit), optimisticUpdate);
       if (!outcome.ok) return null;
-      if (!outcome.result) toast({ message: CALCULATOR_FULL, failure: true });
+      if (outcome.result === null)
+        toast({ message: LINE_LIMIT_MESSAGE, failure: true });
       return outcome.result;
     }
 
-    const offerUndo = (
-      message: string,
-      undo: (lines: StoredLine[]) => StoredLine[],
-    ) =>
-      toast({ message, action: { label: 'Undo', onPress: () => edit(undo) } });
+    function offerUndoEdit(message: string, inverseEdit: LinesEdit) {
+      offerUndo(message, async () => {
+        const outcome = await write(db => editLines(db, inverseEdit));
+        const exceedsLimit = outcome.ok && outcome.result === null;
+        return exceedsLimit
+          ? { ok: false, failureMessage: LINE_LIMIT_MESSAGE }
+          : outcome;
+      });
+    }
 
-    async function add(food: Food, grams = startingGrams(food)) {
-      const line = newLine(lineFor({ food, grams }));
-      return (await edit(lines => [...lines, line])) !== null;
+    async function add(food: Food, grams = getDefaultGrams(food)) {
+      const line = createStoredLine(createSavedLine({ food, grams }));
+      return (await applyEdit(lines => [...lines, line])) !== null;
     }
 
     async function setAmount(id: string, amountText: string) {
@@ -81,38 +89,37 @@ export function useCalculatorActions() {
       return outcome.ok;
     }
 
-    async function remove(id: string) {
-      const without = <Line extends StoredLine>(lines: Line[]) =>
+    async function removeLine(id: string) {
+      const omitLine = <Line extends StoredLine>(lines: Line[]) =>
         lines.filter(line => line.id !== id);
-      const before = (await edit(without, without)) ?? [];
-      const at = before.findIndex(line => line.id === id);
-      if (at < 0) return false;
-      offerUndo(`Removed ${before[at].name}`, lines => [
-        ...lines.slice(0, at),
-        before[at],
-        ...lines.slice(at),
+      const previousLines = (await applyEdit(omitLine, omitLine)) ?? [];
+      const index = previousLines.findIndex(line => line.id === id);
+      if (index < 0) return false;
+      const removedLine = previousLines[index];
+      offerUndoEdit(`Removed ${removedLine.name}`, lines => [
+        ...lines.slice(0, index),
+        removedLine,
+        ...lines.slice(index),
       ]);
       return true;
     }
 
-    /** Undo brings back what was there, and keeps any food added since. */
-    async function replaceLines(saved: SavedLine[], message: string) {
-      const opened = saved.map(newLine);
-      const before = await edit(() => opened);
-      if (!before) return false;
-      const openedIds = new Set(opened.map(line => line.id));
-      offerUndo(message, lines =>
-        [...before, ...lines.filter(line => !openedIds.has(line.id))].slice(
-          0,
-          MAX_LINES,
-        ),
-      );
+    /** Undo restores the previous lines and keeps any line added after the replacement. */
+    async function replaceLines(savedLines: SavedLine[], message: string) {
+      const newLines = savedLines.map(createStoredLine);
+      const previousLines = await applyEdit(() => newLines);
+      if (previousLines === null) return false;
+      const newIds = new Set(newLines.map(line => line.id));
+      offerUndoEdit(message, lines => [
+        ...previousLines,
+        ...lines.filter(line => !newIds.has(line.id)),
+      ]);
       return true;
     }
 
-    const replaceAll = (items: readonly FoodAmount[], message: string) =>
-      replaceLines(items.map(lineFor), message);
+    const replaceAll = (amounts: readonly FoodAmount[], message: string) =>
+      replaceLines(amounts.map(createSavedLine), message);
 
-    return { add, setAmount, remove, replaceLines, replaceAll };
-  }, [toast, write]);
+    return { add, setAmount, removeLine, replaceLines, replaceAll };
+  }, [offerUndo, toast, write]);
 }

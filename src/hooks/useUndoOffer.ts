@@ -5,13 +5,17 @@ import { useToast } from '../context/ToastContext';
 export function useUndoOffer() {
   const toast = useToast();
   return useCallback(
-    (message: string, undo: () => Promise<{ ok: boolean }>) => {
+    (
+      message: string,
+      undo: () => Promise<{ ok: boolean; failureMessage?: string }>,
+    ) => {
       const action = {
         label: 'Undo',
         async onPress() {
-          if ((await undo()).ok) return;
+          const { ok, failureMessage } = await undo();
+          if (ok) return;
           toast({
-            message: "Couldn't undo that. Please try again.",
+            message: failureMessage ?? "Couldn't undo that. Please try again.",
             failure: true,
             action,
           });

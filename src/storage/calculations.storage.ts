@@ -1,4 +1,4 @@
-import { MAX_SAVED } from '../helpers/calculator.helper';
+import { MAX_SAVED_CALCULATIONS } from '../helpers/savedCalculation.helper';
 import type {
   Calculation,
   CalculationSummary,
@@ -17,25 +17,25 @@ interface SummaryRecord extends Omit<CalculationSummary, 'mainFood'> {
   mainFoodId: number;
 }
 
-/** Newest first. SQLite does the adding up, because a full list can name thousands of foods. */
+/** Newest first. Totals are aggregated in SQL because the list can reference 10,000 lines. */
 export async function listCalculations(
   sql: Sql,
 ): Promise<CalculationSummary[]> {
   // Beside max(), SQLite takes a bare column from the row that has the maximum.
   const records = await sql.all<SummaryRecord>(
-    `SELECT id, name, createdAt, lineCount, goneCount, proteinG, mainFoodId
+    `SELECT id, name, createdAt, lineCount, missingFoodCount, proteinG, mainFoodId
      FROM calculations JOIN (
-       SELECT owner, count(*) AS lineCount, sum(protein IS NULL) AS goneCount,
+       SELECT calculationRowId, count(*) AS lineCount, sum(protein IS NULL) AS missingFoodCount,
          total(protein) AS proteinG, max(protein), foodId AS mainFoodId
        FROM (
-         SELECT c.rowid AS owner, fdcId AS foodId,
+         SELECT c.rowid AS calculationRowId, fdcId AS foodId,
            proteinPer100g * (value ->> 'grams') / 100 AS protein
          FROM calculations c, json_each(c.lines)
          LEFT JOIN catalogue_foods ON fdcId = value ->> 'foodId'
        )
-       GROUP BY owner
-     ) ON owner = calculations.rowid
-     ORDER BY createdAt DESC, owner DESC`,
+       GROUP BY calculationRowId
+     ) ON calculationRowId = calculations.rowid
+     ORDER BY createdAt DESC, calculationRowId DESC`,
   );
   const foods = await foodsById(
     sql,
@@ -57,7 +57,7 @@ export async function readCalculation(
   return record ? { ...record, lines: JSON.parse(record.lines) } : null;
 }
 
-/** Gives false, and stores nothing, when there is no room. */
+/** Returns false without writing if `MAX_SAVED_CALCULATIONS` rows already exist. */
 export async function insertCalculation(
   sql: Sql,
   { id, name, lines, createdAt }: Calculation,
@@ -65,12 +65,12 @@ export async function insertCalculation(
   const inserted = await sql.run(
     `INSERT INTO calculations SELECT ?, ?, ?, ?
      WHERE (SELECT count(*) FROM calculations) < ?`,
-    [id, name, JSON.stringify(lines), createdAt, MAX_SAVED],
+    [id, name, JSON.stringify(lines), createdAt, MAX_SAVED_CALCULATIONS],
   );
   return inserted > 0;
 }
 
-/** Gives what was deleted, so that it can be put back. */
+/** Returns the deleted calculation for Undo, or null if `id` does not exist. */
 export const deleteCalculation = (db: Database, id: string) =>
   db.transaction(async tx => {
     const calculation = await readCalculation(tx, id);

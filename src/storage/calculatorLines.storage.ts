@@ -1,15 +1,19 @@
 import { MAX_LINES } from '../helpers/calculator.helper';
-import type { LineWithFood, StoredLine } from '../types/calculation.type';
+import type {
+  LinesEdit,
+  LineWithFood,
+  StoredLine,
+} from '../types/calculation.type';
 import type { Database, Sql } from '../types/database.type';
 import { foodsById } from './foods.storage';
 
-const storedLines = (sql: Sql) =>
+const selectLines = (sql: Sql) =>
   sql.all<StoredLine>(
     'SELECT id, foodId, name, amountText FROM calculator_lines ORDER BY position',
   );
 
 export async function readLines(sql: Sql): Promise<LineWithFood[]> {
-  const lines = await storedLines(sql);
+  const lines = await selectLines(sql);
   const foods = await foodsById(
     sql,
     lines.map(line => line.foodId),
@@ -23,21 +27,18 @@ export const writeAmount = (sql: Sql, id: string, amountText: string) =>
     id,
   ]);
 
-/** Gives the lines as they were before the edit. An edit that would pass the limit changes nothing, and gives null. */
-export const editLines = (
-  db: Database,
-  edit: (lines: StoredLine[]) => StoredLine[],
-) =>
+/** Returns the previous lines, or null without writing if the result of `edit` exceeds `MAX_LINES`. */
+export const editLines = (db: Database, edit: LinesEdit) =>
   db.transaction(async tx => {
-    const before = await storedLines(tx);
-    const after = edit(before);
-    if (after.length > MAX_LINES) return null;
+    const previousLines = await selectLines(tx);
+    const nextLines = edit(previousLines);
+    if (nextLines.length > MAX_LINES) return null;
     await tx.run('DELETE FROM calculator_lines');
     await tx.run(
       `INSERT INTO calculator_lines
        SELECT value ->> 'id', key, value ->> 'foodId', value ->> 'name', value ->> 'amountText'
        FROM json_each(?)`,
-      [JSON.stringify(after)],
+      [JSON.stringify(nextLines)],
     );
-    return before;
+    return previousLines;
   });

@@ -15,6 +15,8 @@ export interface StoredLine {
   amountText: string;
 }
 
+export type LinesEdit = (lines: StoredLine[]) => StoredLine[];
+
 export interface LineWithFood extends StoredLine {
   /** Null when the food has left the catalogue. */
   food: Food | null;
@@ -54,7 +56,7 @@ export interface Calculation {
 export interface CalculationSummary extends Omit<Calculation, 'lines'> {
   lineCount: number;
   /** Lines whose food has left the catalogue, which `proteinG` leaves out. */
-  goneCount: number;
+  missingFoodCount: number;
   proteinG: number;
   /** The food that gives the most protein. */
   mainFood: Food | null;

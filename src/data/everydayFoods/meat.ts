@@ -2,14 +2,16 @@ import type { Row } from './row';
 
 // prettier-ignore
 export const meat: Row[] = [
+  [169457, 'Sirloin steak, broiled', '3 oz', 85, 'meat', 'ready'],
+  [171755, 'Roast beef, cooked', '3 oz', 85, 'meat', 'ready'],
+  [174032, 'Beef burger patty, broiled', '1 patty', 77, 'meat', 'ready'],
+  [171203, 'Stewing beef, braised', '3 oz', 85, 'meat', 'ready'],
   [174030, 'Ground beef, 10% fat, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
   [174028, 'Ground beef, 5% fat, cooked', '3 oz', 85, 'meat', 'ready'],
   [171790, 'Ground beef, 5% fat, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
   [171799, 'Ground beef, 20% fat, cooked', '3 oz', 85, 'meat', 'ready'],
   [174036, 'Ground beef, 20% fat, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
-  [169457, 'Sirloin steak, broiled', '3 oz', 85, 'meat', 'ready'],
   [168726, 'Sirloin steak, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
-  [171755, 'Roast beef, cooked', '3 oz', 85, 'meat', 'ready'],
   [169484, 'Beef, mixed cuts, cooked', '3 oz', 85, 'meat', 'ready'],
   [169557, 'Ribeye steak, broiled', '3 oz', 85, 'meat', 'ready'],
   [170237, 'Beef tenderloin steak, grilled', '1 steak', 117, 'meat', 'ready'],
@@ -21,8 +23,6 @@ export const meat: Row[] = [
   [169563, 'Flank steak, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
   [173395, 'Skirt steak, grilled', '3 oz', 85, 'meat', 'ready'],
   [169560, 'Round steak, grilled', '3 oz', 85, 'meat', 'ready'],
-  [174032, 'Beef burger patty, broiled', '1 patty', 77, 'meat', 'ready'],
-  [171203, 'Stewing beef, braised', '3 oz', 85, 'meat', 'ready'],
   [171206, 'Stewing beef, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
   [170213, 'Beef chuck roast, braised', '3 oz', 85, 'meat', 'ready'],
   [170611, 'Beef brisket, braised', '3 oz', 85, 'meat', 'ready'],

@@ -3,15 +3,15 @@ import type { Row } from './row';
 // prettier-ignore
 export const poultry: Row[] = [
   [171077, 'Chicken breast, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
-  [171534, 'Chicken breast, grilled', '3 oz', 85, 'meat', 'ready'],
   [171054, 'Chicken, skinless, roasted', '1 cup', 140, 'meat', 'ready'],
+  [172388, 'Chicken thigh, skinless, roasted', '1 thigh', 116, 'meat', 'ready'],
+  [173612, 'Chicken drumstick, roasted', '1 drumstick', 105, 'meat', 'ready'],
+  [171534, 'Chicken breast, grilled', '3 oz', 85, 'meat', 'ready'],
   [171450, 'Chicken, with skin, roasted', '3 oz', 85, 'meat', 'ready'],
   [171447, 'Chicken, whole, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],
-  [172388, 'Chicken thigh, skinless, roasted', '1 thigh', 116, 'meat', 'ready'],
   [173627, 'Chicken thigh, skinless, raw', '1 thigh', 149, 'meat', 'avoidInPregnancy'],
   [173625, 'Chicken thigh, with skin, roasted', '1 thigh', 137, 'meat', 'ready'],
   [172385, 'Chicken thigh, with skin, raw', '1 thigh', 193, 'meat', 'avoidInPregnancy'],
-  [173612, 'Chicken drumstick, roasted', '1 drumstick', 105, 'meat', 'ready'],
   [172373, 'Chicken drumstick, raw', '1 drumstick', 133, 'meat', 'avoidInPregnancy'],
   [173630, 'Chicken wings, roasted', '3 oz', 85, 'meat', 'ready'],
   [172390, 'Chicken wings, raw', '4 oz', 113, 'meat', 'avoidInPregnancy'],

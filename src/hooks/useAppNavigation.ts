@@ -16,3 +16,15 @@ export function useOpenFood() {
     [navigation],
   );
 }
+
+/** Returns a function that opens Recipe detail within the current tab. */
+export function useOpenRecipe() {
+  const navigation = useAppNavigation();
+  return useCallback(
+    (recipe: { id: number }) => {
+      Keyboard.dismiss();
+      navigation.navigate('RecipeDetail', { recipeId: recipe.id });
+    },
+    [navigation],
+  );
+}

@@ -1,5 +1,13 @@
 import type { EverydayEntry, FoodGroup, UsdaFood } from './food.type';
-import type { Cookbook } from './recipe.type';
+import type { PlanDayEntry } from './plan.type';
+import type { RecipeEntry } from './recipe.type';
+
+export interface Cookbook {
+  recipes: RecipeEntry[];
+  plan: PlanDayEntry[];
+  /** Plain names, by fdcId, of ingredients that are not everyday foods. */
+  ingredientNames: Record<number, string>;
+}
 
 export interface CatalogueContent {
   foods: UsdaFood[];

@@ -1,12 +1,15 @@
 import type { Diet, Food, Nutrients } from './food.type';
-import type { MealSlot, PlanDayEntry } from './plan.type';
+
+export type MealSlot = 'breakfast' | 'lunch' | 'dinner' | 'snack';
 
 export interface IngredientEntry {
   foodId: number;
   /** For the whole recipe, in the state that the food's name gives: raw, dry, cooked or drained. */
   grams: number;
-  /** The same amount without scales: "1 tsp", "2 cloves". */
+  /** The household equivalent of `grams`: "1 tsp", "2 cloves". */
   measure?: string;
+  /** A variety or state that the food's plain name omits: "spaghetti", "drained". */
+  note?: string;
 }
 
 export interface RecipeEntry {
@@ -18,31 +21,31 @@ export interface RecipeEntry {
   meal: MealSlot;
   diet: Diet;
   servings: number;
-  /** From start to table, without any night in the fridge. */
+  /** Preparation plus cooking time, excluding overnight chilling. */
   minutes: number;
   overnight?: boolean;
-  /** Each food stands once. */
+  /** Unique by `foodId`. */
   ingredients: IngredientEntry[];
   steps: string[];
 }
 
-/** The bundled recipes, and what goes with them. */
-export interface Cookbook {
-  recipes: RecipeEntry[];
-  plan: PlanDayEntry[];
-  /** Plain names, by fdcId, of ingredients that are not everyday foods. */
-  ingredientNames: Record<number, string>;
-}
-
 export interface Ingredient extends IngredientEntry {
-  /** Null if the catalogue no longer has it. */
+  /** Null if `foodId` is not in the catalogue. */
   food: Food | null;
 }
 
-/** A recipe as the screens get it. */
+/** A `RecipeEntry` joined with its catalogue foods. */
 export interface Recipe extends RecipeEntry {
   ingredients: Ingredient[];
   perServing: Nutrients;
-  /** An ingredient has left the catalogue, so the figures are lower bounds. */
+  /** True if an ingredient's `food` is null, which makes `perServing` a lower bound. */
   incomplete: boolean;
+}
+
+export interface RecipeSearchResult {
+  matches: Recipe[];
+  /** Synonyms of the search text that produced matches. */
+  otherNames: string[];
+  /** A corrected search text that has matches. Null unless `matches` is empty. */
+  suggestion: string | null;
 }

@@ -112,7 +112,7 @@ export const dinners: RecipeEntry[] = [
     minutes: 50,
     ingredients: [
       { foodId: pantry.turkey, grams: 500 },
-      { foodId: pantry.spaghetti, grams: 300 },
+      { foodId: pantry.spaghetti, grams: 300, note: 'spaghetti' },
       { foodId: pantry.cannedTomatoes, grams: 800 },
       { foodId: pantry.onion, grams: 110, measure: '1 medium' },
       { foodId: pantry.egg, grams: 50, measure: '1 large' },

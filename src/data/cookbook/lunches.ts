@@ -13,7 +13,7 @@ export const lunches: RecipeEntry[] = [
     servings: 2,
     minutes: 15,
     ingredients: [
-      { foodId: pantry.tuna, grams: 220 },
+      { foodId: pantry.tuna, grams: 220, note: 'drained weight' },
       { foodId: pantry.whiteBeans, grams: 240 },
       { foodId: pantry.tomato, grams: 170, measure: '10 cherry' },
       { foodId: pantry.onion, grams: 55, measure: '½ medium' },
@@ -181,7 +181,7 @@ export const lunches: RecipeEntry[] = [
     servings: 2,
     minutes: 35,
     ingredients: [
-      { foodId: pantry.prawn, grams: 220 },
+      { foodId: pantry.prawn, grams: 220, note: 'peeled prawns' },
       { foodId: pantry.rice, grams: 130 },
       { foodId: pantry.egg, grams: 100, measure: '2 large' },
       { foodId: pantry.peas, grams: 100 },
@@ -214,7 +214,7 @@ export const lunches: RecipeEntry[] = [
     servings: 2,
     minutes: 35,
     ingredients: [
-      { foodId: pantry.greenLentils, grams: 150 },
+      { foodId: pantry.greenLentils, grams: 150, note: 'green or brown' },
       { foodId: pantry.beetroot, grams: 150, measure: '3 beetroots' },
       { foodId: pantry.feta, grams: 80 },
       { foodId: pantry.rocket, grams: 40 },

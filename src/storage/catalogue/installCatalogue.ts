@@ -1,6 +1,7 @@
 import type { Catalogue } from '../../types/catalogue.type';
 import type { Database, Sql } from '../../types/database.type';
 import { fillTable } from './fillTable';
+import { installCookbook } from './installCookbook';
 import { installFoods } from './installFoods';
 
 /** The bundled tables. Their prefix is what sets them apart from the user's. */
@@ -29,6 +30,7 @@ export async function installCatalogue(
   await db.transaction(async tx => {
     for (const table of oldTables) await tx.exec(`DROP TABLE ${table}`);
     await installFoods(tx, content);
+    await installCookbook(tx, content.cookbook);
     await tx.exec('CREATE TABLE catalogue_version (version TEXT NOT NULL)');
     await fillTable(tx, 'catalogue_version', [[version]]);
   });

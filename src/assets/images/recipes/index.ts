@@ -1,2 +1,27 @@
 // Written by `npm run draw:recipes`.
-export const recipeImages: Record<string, number> = {};
+export const recipeImages: Record<string, number> = {
+  'beef-broccoli-stir-fry': require('./beef-broccoli-stir-fry.webp'),
+  'black-bean-egg-tacos': require('./black-bean-egg-tacos.webp'),
+  'chicken-souvlaki-pitta': require('./chicken-souvlaki-pitta.webp'),
+  'chicken-tikka': require('./chicken-tikka.webp'),
+  'cod-chickpea-stew': require('./cod-chickpea-stew.webp'),
+  'cottage-cheese-pancakes': require('./cottage-cheese-pancakes.webp'),
+  'cottage-cheese-toast': require('./cottage-cheese-toast.webp'),
+  'devilled-eggs': require('./devilled-eggs.webp'),
+  'edamame-soba-bowl': require('./edamame-soba-bowl.webp'),
+  'lemon-chicken-quinoa': require('./lemon-chicken-quinoa.webp'),
+  'lentil-feta-salad': require('./lentil-feta-salad.webp'),
+  'peanut-overnight-oats': require('./peanut-overnight-oats.webp'),
+  'peanut-tempeh-stir-fry': require('./peanut-tempeh-stir-fry.webp'),
+  'red-lentil-dal': require('./red-lentil-dal.webp'),
+  'roasted-chickpeas': require('./roasted-chickpeas.webp'),
+  'salmon-asparagus': require('./salmon-asparagus.webp'),
+  'shrimp-fried-rice': require('./shrimp-fried-rice.webp'),
+  'spinach-feta-omelette': require('./spinach-feta-omelette.webp'),
+  'three-bean-chilli': require('./three-bean-chilli.webp'),
+  'tofu-scramble': require('./tofu-scramble.webp'),
+  'tuna-white-bean-salad': require('./tuna-white-bean-salad.webp'),
+  'turkey-lettuce-cups': require('./turkey-lettuce-cups.webp'),
+  'turkey-meatball-spaghetti': require('./turkey-meatball-spaghetti.webp'),
+  'yogurt-berry-bowl': require('./yogurt-berry-bowl.webp'),
+};

@@ -1,5 +1,5 @@
 import { bandOf } from '../helpers/band.helper';
-import { pictureFor } from '../helpers/foodPicture.helper';
+import { getFoodPicture } from '../helpers/foodPicture.helper';
 import type { Sql, SqlValue } from '../types/database.type';
 import type {
   EverydayFood,
@@ -33,7 +33,7 @@ async function selectFoods(
   return records.map(({ groupPicture, facts, ...food }) => ({
     ...food,
     band: bandOf(food.proteinPer100g),
-    picture: pictureFor(food.name, groupPicture),
+    picture: getFoodPicture(food, groupPicture),
     everyday: facts === null ? null : JSON.parse(facts),
   }));
 }

@@ -18,6 +18,8 @@ export interface TextFieldProps extends TextInputProps {
   /** The accessible name. */
   label: string;
   error?: string;
+  /** Shows the error outline when the caller renders the message itself. */
+  invalid?: boolean;
   /** Fully rounded, as for a search. */
   pill?: boolean;
   /** Inside the outline, before and after the text. */
@@ -38,6 +40,7 @@ export function FieldError({ children }: { children: string }) {
 export function TextField({
   label,
   error,
+  invalid = error !== undefined,
   pill,
   leading,
   trailing,
@@ -57,7 +60,7 @@ export function TextField({
           pill && styles.pill,
           outlineStyle,
           focused && styles.focused,
-          error !== undefined && styles.invalid,
+          invalid && styles.invalid,
         ]}
       >
         {leading}

@@ -48,3 +48,10 @@ export const bandColours = {
   low5: { text: '#854D0E', fill: '#FEF3C7' },
   veryLow: { text: '#475569', fill: '#F1F5F9' },
 } as const;
+
+export const bmiColours = {
+  underweight: '#3B82F6',
+  normal: palette.bar,
+  overweight: '#F59E0B',
+  obese: '#EF4444',
+} as const;

@@ -1,6 +1,7 @@
 import type {
   CalculatorLine,
   CountedLine,
+  ExclusionCounts,
   FoodAmount,
   LineWithFood,
   SavedLine,
@@ -10,7 +11,7 @@ import type { Food } from '../types/food.type';
 import { shortName } from './foodName.helper';
 import { formatCount } from './format.helper';
 import { nutrientsIn, sumNutrients } from './nutrients.helper';
-import { parseGrams } from './typedNumber.helper';
+import { GRAMS_WANTED, parseGrams } from './typedNumber.helper';
 
 export const MAX_LINES = 100;
 export const LINE_LIMIT_MESSAGE = `The calculator holds up to ${MAX_LINES} foods. Remove one to make room.`;
@@ -39,20 +40,31 @@ const isCounted = (line: CalculatorLine): line is CountedLine =>
 export function calculateTotals(storedLines: LineWithFood[]): Tally {
   const lines = storedLines.map(calculateLine);
   const counted = lines.filter(isCounted);
+  const missingFoodCount = lines.filter(line => line.food === null).length;
+  const invalidAmountCount = lines.length - counted.length - missingFoodCount;
   return {
     lines,
     counted,
     total: sumNutrients(counted.map(line => line.nutrients)),
+    excluded: { invalidAmountCount, missingFoodCount },
   };
 }
 
-/** Returns the message for lines excluded from the total, or null if there are none. */
-export function describeExcludedLines({
-  lines,
-  counted,
-}: Tally): string | null {
-  const missingFoodCount = lines.filter(line => line.food === null).length;
-  const invalidAmountCount = lines.length - counted.length - missingFoodCount;
+/** Returns the inline error for `amountText`, or undefined if there is none. */
+export function getAmountError(
+  amountText: string,
+  { allowEmpty }: { allowEmpty: boolean },
+): string | undefined {
+  const amount = parseGrams(amountText);
+  if (amount.kind === 'invalid') return amount.message;
+  return amount.kind === 'empty' && !allowEmpty ? GRAMS_WANTED : undefined;
+}
+
+/** Returns the message for lines excluded from a total, or null if there are none. */
+export function describeExclusions({
+  invalidAmountCount,
+  missingFoodCount,
+}: ExclusionCounts): string | null {
   const reasons = [
     invalidAmountCount > 0 &&
       `${formatCount(invalidAmountCount, 'food')} without a valid amount`,

@@ -8,6 +8,7 @@ import {
   createSavedLine,
   getDefaultGrams,
   LINE_LIMIT_MESSAGE,
+  MAX_LINES,
 } from '../helpers/calculator.helper';
 import { asTyped } from '../helpers/typedNumber.helper';
 import {
@@ -77,7 +78,11 @@ export function useCalculatorActions() {
 
     async function add(food: Food, grams = getDefaultGrams(food)) {
       const line = createStoredLine(createSavedLine({ food, grams }));
-      return (await applyEdit(lines => [...lines, line])) !== null;
+      const previousLines = await applyEdit(
+        lines => [...lines, line],
+        lines => [...lines, { ...line, food }].slice(0, MAX_LINES),
+      );
+      return previousLines !== null;
     }
 
     async function setAmount(id: string, amountText: string) {

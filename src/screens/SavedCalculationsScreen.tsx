@@ -1,10 +1,51 @@
+import { Button } from '../components/Button';
+import { SavedCalculationList } from '../components/calculator/SavedCalculationList';
 import { DetailHeader } from '../components/DetailHeader';
+import { Loaded } from '../components/Loaded';
 import { ScreenFrame } from '../components/ScreenFrame';
+import { ScrollingBody } from '../components/ScrollingBody';
+import { StateMessage } from '../components/StateMessage';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import {
+  useOpenCalculation,
+  useSavedCalculations,
+} from '../hooks/useSavedCalculations';
+
+function EmptyState() {
+  const navigation = useAppNavigation();
+  return (
+    <ScrollingBody>
+      <StateMessage
+        icon="bookmark-outline"
+        title="Nothing saved yet"
+        detail="Add foods in the calculator, then tap Save to keep them here."
+      >
+        <Button
+          label="Go to the calculator"
+          onPress={() => navigation.popTo('Calculator')}
+        />
+      </StateMessage>
+    </ScrollingBody>
+  );
+}
 
 export function SavedCalculationsScreen() {
+  const openCalculation = useOpenCalculation();
   return (
     <ScreenFrame>
       <DetailHeader title="Saved calculations" />
+      <Loaded query={useSavedCalculations()}>
+        {calculations =>
+          calculations.length === 0 ? (
+            <EmptyState />
+          ) : (
+            <SavedCalculationList
+              calculations={calculations}
+              onOpen={openCalculation}
+            />
+          )
+        }
+      </Loaded>
     </ScreenFrame>
   );
 }

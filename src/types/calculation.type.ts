@@ -32,11 +32,18 @@ export interface CalculatorLine extends LineWithFood {
 export type CountedLine = CalculatorLine &
   FoodAmount & { nutrients: Nutrients };
 
+/** The number of lines excluded from a total, by reason. */
+export interface ExclusionCounts {
+  invalidAmountCount: number;
+  missingFoodCount: number;
+}
+
 export interface Tally {
   lines: CalculatorLine[];
   /** The lines that make up the total. */
   counted: CountedLine[];
   total: Nutrients;
+  excluded: ExclusionCounts;
 }
 
 export interface SavedLine {

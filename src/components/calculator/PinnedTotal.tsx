@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, radius, space } from '../../constants/layout';
+import { palette } from '../../constants/palette';
+import { arrange } from '../../constants/surfaces';
+import { formatGrams } from '../../helpers/format.helper';
+import type { Tally } from '../../types/calculation.type';
+import { AppText } from '../AppText';
+
+/** A compact total that overlays the list while `TotalCard` is scrolled out of view. */
+export function PinnedTotal({ totals }: { totals: Tally }) {
+  const excludedCount = totals.lines.length - totals.counted.length;
+  return (
+    <View accessible testID="pinned-total" style={[arrange.apart, styles.bar]}>
+      <AppText variant="small" colour="darkSecondary" style={arrange.shrink}>
+        Total protein{excludedCount > 0 && ` · ${excludedCount} left out`}
+      </AppText>
+      <AppText variant="heading" colour="darkNumber">
+        {formatGrams(totals.total.proteinG)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: GUTTER,
+    right: GUTTER,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: palette.dark,
+  },
+});

@@ -16,10 +16,14 @@ export function OtherNamesLine({ names }: { names: string[] }) {
 
 export function DidYouMean({
   text,
+  kind,
   onPress,
 }: {
   text: string;
+  kind?: 'soft';
   onPress(): void;
 }) {
-  return <Button label={`Did you mean ${text}?`} onPress={onPress} />;
+  return (
+    <Button kind={kind} label={`Did you mean ${text}?`} onPress={onPress} />
+  );
 }

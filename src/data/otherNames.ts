@@ -27,13 +27,14 @@ const british = {
   crisps: 'chips',
   demerara: 'turbinado',
   'double cream, thickened cream': 'heavy + cream',
-  'fairy cake': 'cupcakes',
+
   filo: 'phyllo',
   'fish finger': 'fish sticks',
   'fizzy drink, soft drink': 'carbonated',
   'french bean, runner bean, string bean': 'snap beans',
   gammon: 'ham',
   gherkin: 'cucumber pickles',
+  grilled: 'broiled',
   haricot: 'navy',
   'ice lolly, icy pole': 'ice + pop',
   icing: 'frostings',
@@ -158,7 +159,7 @@ const spellings = {
   'houmous, hommus, humous': 'hummus',
   ketchup: 'catsup',
   lasagne: 'lasagna',
-  liquorice: 'licorice',
+
   lychee: 'litchis',
   omelette: 'omelet',
   pasteurised: 'pasteurized',
@@ -171,12 +172,17 @@ const everydaySpeech = {
   '&': 'and',
   baguette: 'french bread',
   bbq: 'barbecue',
+  'boiled rice, steamed rice': 'cooked + rice',
   calamari: 'squid',
+  'coke, coca cola, pepsi': 'cola',
   'fat free': 'nonfat',
   'mac and cheese, mac & cheese, mac n cheese': 'macaroni + cheese',
   pb: 'peanut butter',
   seitan: 'wheat gluten',
   shellfish: 'crustaceans, mollusks',
+  soda: 'carbonated',
+  'spaghetti, penne, fusilli, linguine, tagliatelle, fettuccine, rigatoni':
+    'pasta',
   'veg, veggies': 'vegetables',
 };
 

@@ -1,9 +1,15 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import {
+  keepPreviousData,
+  queryOptions,
+  useInfiniteQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useAppParts } from '../context/AppPartsContext';
 import { readFoodIndex } from '../storage/catalogue/foodIndex.storage';
 import { foodsAtRanks } from '../storage/foods.storage';
 import { ranksOfPage, searchFoods } from '../storage/foodSearch.storage';
+import type { Sql } from '../types/database.type';
 import type { Food } from '../types/food.type';
 import type { FoodFilters, FoodSearchResult } from '../types/search.type';
 
@@ -11,6 +17,28 @@ interface Page {
   foods: Food[];
   /** Only the first page searches; later ones read ranks from its result. */
   result?: FoodSearchResult;
+}
+
+const INDEX_PREFETCH_DELAY_MS = 500;
+
+const getIndexQuery = (db: Sql) =>
+  queryOptions({
+    queryKey: ['foodIndex'],
+    queryFn: () => readFoodIndex(db),
+    gcTime: Infinity,
+  });
+
+/** Loads the search index after launch, so that it delays neither the first rows nor the first search. */
+export function useIndexPrefetch() {
+  const { db } = useAppParts();
+  const client = useQueryClient();
+  useEffect(() => {
+    const timer = setTimeout(
+      () => client.prefetchQuery(getIndexQuery(db)),
+      INDEX_PREFETCH_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [client, db]);
 }
 
 /** The foods for a search and filters, a page at a time. The last answer stays until the next is ready. */
@@ -23,12 +51,7 @@ export function useFoodSearch(text: string, filters: FoodFilters) {
       initialPageParam: null as number[] | null,
       queryFn: async ({ client, pageParam }): Promise<Page> => {
         if (pageParam) return { foods: await foodsAtRanks(db, pageParam) };
-        const loadIndex = () =>
-          client.fetchQuery({
-            queryKey: ['foodIndex'],
-            queryFn: () => readFoodIndex(db),
-            gcTime: Infinity,
-          });
+        const loadIndex = () => client.fetchQuery(getIndexQuery(db));
         const result = await searchFoods(db, loadIndex, text, filters);
         return { foods: result.firstPage, result };
       },

@@ -4,6 +4,7 @@ import { ScreenFrame } from '../components/ScreenFrame';
 import { SearchField } from '../components/SearchField';
 import { ReferencePill } from '../components/summary/ReferencePill';
 import { TabHeader } from '../components/TabHeader';
+import { useIndexPrefetch } from '../hooks/useFoodSearch';
 import { useSearchText } from '../hooks/useSearchText';
 
 const header = (
@@ -17,6 +18,7 @@ const header = (
 
 export function FoodsScreen() {
   const search = useSearchText();
+  useIndexPrefetch();
   return (
     <ScreenFrame>
       <PinnedSearchLayout

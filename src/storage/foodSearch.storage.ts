@@ -18,7 +18,7 @@ export const ranksOfPage = (ranks: number[], page: number) =>
 async function everyFood(sql: Sql): Promise<FoodLookup> {
   const counts = await readBandCounts(sql);
   const ranks = new Array<number>(counts.all).fill(0).map((_, rank) => rank);
-  return { ranks, counts, everydayRanks: [], otherNames: [], wayOut: null };
+  return { ranks, counts, everydayRanks: [], otherNames: [], suggestion: null };
 }
 
 /** `loadIndex` is called only when there is something to look up, which keeps it out of launch. */

@@ -10,14 +10,13 @@ export interface FoodFilters {
 
 export type BandCounts = Record<Band | 'all', number>;
 
-/** Where each distinct word stands, in entries numbered from 0. */
+/** An inverted index over `size` entries, numbered from 0. */
 export interface WordIndex {
   size: number;
-  /** Each word, and its number. */
-  words: Map<string, number>;
-  /** Word `n` owns `places` from `starts[n]` up to `starts[n + 1]`. */
-  starts: Uint32Array;
-  places: Uint32Array;
+  wordIds: Map<string, number>;
+  /** The postings of word `n` run from `offsets[n]` up to `offsets[n + 1]`. */
+  offsets: Uint32Array;
+  postings: Uint32Array;
 }
 
 /** What the filters look at: one byte for each food, by rank. */
@@ -34,9 +33,14 @@ export interface EverydayNames {
 }
 
 /** Its entries are ranks: positions in the protein order, from 0. */
-export interface FoodIndex extends WordIndex, FoodFacets {
+export interface StoredFoodIndex extends WordIndex, FoodFacets {
   /** Among foods of one kind, the most usual comes first. */
   everyday: EverydayNames[];
+}
+
+export interface FoodIndex extends StoredFoodIndex {
+  /** Indexes the plain names of `everyday`, which spelling suggestions prefer. */
+  everydayWords: WordIndex;
 }
 
 export interface FoodQuery {
@@ -44,9 +48,9 @@ export interface FoodQuery {
   filters: FoodFilters;
 }
 
-/** A search that is sure to have results, offered in place of one that has none. */
-export interface WayOut extends FoodQuery {
-  /** The matches that only the filters hid. With none, the text has been mended. */
+/** An alternative to the current query, guaranteed to have results. */
+export interface SuggestedQuery extends FoodQuery {
+  /** The number of matches that the filters hide. If 0, `text` is a spelling correction. */
   hiddenCount: number;
 }
 
@@ -59,7 +63,7 @@ export interface FoodLookup {
   everydayRanks: number[];
   /** What else was searched for. */
   otherNames: string[];
-  wayOut: WayOut | null;
+  suggestion: SuggestedQuery | null;
 }
 
 export interface FoodSearchResult extends Omit<FoodLookup, 'everydayRanks'> {

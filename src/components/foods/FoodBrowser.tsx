@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { NO_FILTERS } from '../../helpers/search/foodFilter.helper';
 import { useOpenFood } from '../../hooks/useAppNavigation';
 import { useFoodSearch } from '../../hooks/useFoodSearch';
-import type { FoodFilters } from '../../types/search.type';
+import type { FoodFilters, FoodQuery } from '../../types/search.type';
 import type { ListSlot } from '../PinnedSearchLayout';
 import { BandFilter } from './BandFilter';
 import { FoodResults } from './FoodResults';
@@ -32,20 +32,23 @@ export const FoodBrowser = memo(function FoodBrowser({
     [],
   );
 
+  function applyQuery(query: FoodQuery) {
+    setFilters(query.filters);
+    onReplaceText(query.text);
+  }
+
   return (
     <FoodResults
       search={search}
       onPick={openFood}
-      onSearch={query => {
-        setFilters(query.filters);
-        onReplaceText(query.text);
-      }}
+      onSearch={applyQuery}
       onScroll={onScroll}
       ListHeaderComponent={
         <View style={{ paddingTop: headroom }}>
           <ResultsLead
             result={search.result}
             onPick={openFood}
+            onSearch={applyQuery}
             besideCount={
               <ScopeFilter scope={filters.scope} onChange={changeFilters} />
             }

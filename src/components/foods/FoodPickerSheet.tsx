@@ -5,6 +5,7 @@ import { NO_FILTERS } from '../../helpers/search/foodFilter.helper';
 import { useFoodSearch } from '../../hooks/useFoodSearch';
 import { useSearchText } from '../../hooks/useSearchText';
 import type { Food } from '../../types/food.type';
+import type { FoodQuery } from '../../types/search.type';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { FoodResults } from './FoodResults';
@@ -23,13 +24,18 @@ const PickerResults = memo(function PickerResults({
   onPick,
 }: ResultsProps) {
   const search = useFoodSearch(text, NO_FILTERS);
+  const applyQuery = (query: FoodQuery) => onReplaceText(query.text);
   return (
     <FoodResults
       search={search}
       onPick={onPick}
-      onSearch={query => onReplaceText(query.text)}
+      onSearch={applyQuery}
       ListHeaderComponent={
-        <ResultsLead result={search.result} onPick={onPick} />
+        <ResultsLead
+          result={search.result}
+          onPick={onPick}
+          onSearch={applyQuery}
+        />
       }
     />
   );

@@ -51,7 +51,7 @@ export function FoodResults({ search, onPick, onSearch, ...listProps }: Props) {
     if (!result) return <Skeleton rows={6} />;
     if (foods.length < result.ranks.length) return <Skeleton rows={2} />;
     if (foods.length > 0) return <Disclaimer />;
-    return <NoFoods wayOut={result.wayOut} onSearch={onSearch} />;
+    return <NoFoods suggestion={result.suggestion} onSearch={onSearch} />;
   }
 
   return (

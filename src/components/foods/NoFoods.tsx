@@ -1,18 +1,18 @@
 import { formatCount } from '../../helpers/format.helper';
 import { NO_FILTERS } from '../../helpers/search/foodFilter.helper';
-import type { FoodQuery, WayOut } from '../../types/search.type';
+import type { FoodQuery, SuggestedQuery } from '../../types/search.type';
 import { Button } from '../Button';
 import { DidYouMean } from '../SearchHints';
 import { StateMessage } from '../StateMessage';
 
 interface Props {
-  wayOut: WayOut | null;
+  suggestion: SuggestedQuery | null;
   onSearch(query: FoodQuery): void;
 }
 
-export function NoFoods({ wayOut, onSearch }: Props) {
-  const hidden = wayOut?.hiddenCount
-    ? formatCount(wayOut.hiddenCount, 'matching food')
+export function NoFoods({ suggestion, onSearch }: Props) {
+  const hidden = suggestion?.hiddenCount
+    ? formatCount(suggestion.hiddenCount, 'matching food')
     : null;
   return (
     <StateMessage
@@ -24,11 +24,17 @@ export function NoFoods({ wayOut, onSearch }: Props) {
           : 'Check the spelling, or try fewer words or filters.'
       }
     >
-      {wayOut &&
+      {suggestion &&
         (hidden ? (
-          <Button label={`Show ${hidden}`} onPress={() => onSearch(wayOut)} />
+          <Button
+            label={`Show ${hidden}`}
+            onPress={() => onSearch(suggestion)}
+          />
         ) : (
-          <DidYouMean text={wayOut.text} onPress={() => onSearch(wayOut)} />
+          <DidYouMean
+            text={suggestion.text}
+            onPress={() => onSearch(suggestion)}
+          />
         ))}
       <Button
         kind="soft"

@@ -4,26 +4,42 @@ import { space, TARGET } from '../../constants/layout';
 import { arrange } from '../../constants/surfaces';
 import { formatCount } from '../../helpers/format.helper';
 import type { Food } from '../../types/food.type';
-import type { FoodSearchResult } from '../../types/search.type';
+import type { FoodQuery, FoodSearchResult } from '../../types/search.type';
 import { AppText } from '../AppText';
 import { LiveText } from '../LiveText';
-import { OtherNamesLine } from '../SearchHints';
+import { DidYouMean, OtherNamesLine } from '../SearchHints';
 import { EverydayStrip } from './EverydayStrip';
 
 interface Props {
   result: FoodSearchResult | undefined;
   onPick(food: Food): void;
+  onSearch(query: FoodQuery): void;
   /** Filters that stand above it all. */
   children?: ReactNode;
   besideCount?: ReactNode;
 }
 
-/** What stands above the ranked rows: other names searched, the everyday matches and the count. */
-export function ResultsLead({ result, onPick, children, besideCount }: Props) {
+/** The header of the ranked list: search hints, the everyday matches and the result count. */
+export function ResultsLead({
+  result,
+  onPick,
+  onSearch,
+  children,
+  besideCount,
+}: Props) {
+  // With no rows, `NoFoods` shows the suggestion.
+  const suggestion = result?.ranks.length ? result.suggestion : null;
   return (
     <>
       <View style={styles.column}>
         {children}
+        {suggestion && (
+          <DidYouMean
+            kind="soft"
+            text={suggestion.text}
+            onPress={() => onSearch(suggestion)}
+          />
+        )}
         {result && <OtherNamesLine names={result.otherNames} />}
         {result && (
           <EverydayStrip foods={result.everydayMatches} onPick={onPick} />

@@ -1,5 +1,5 @@
 import type { EverydayEntry, UsdaFood } from '../../types/food.type';
-import type { FoodIndex } from '../../types/search.type';
+import type { StoredFoodIndex } from '../../types/search.type';
 import { BAND_ORDER, bandOf } from '../band.helper';
 import { scopeLevel } from './foodFilter.helper';
 import { buildWordIndex } from './wordIndex.helper';
@@ -23,7 +23,7 @@ export function buildFoodIndex(
   ranked: UsdaFood[],
   plainNames: Map<number, string>,
   everydayFoods: EverydayEntry[],
-): FoodIndex {
+): StoredFoodIndex {
   const diets = new Map(everydayFoods.map(food => [food.fdcId, food.diet]));
   const ranks = new Map(ranked.map((food, rank) => [food.fdcId, rank]));
   const facet = (of: (food: UsdaFood) => number) =>

@@ -2,30 +2,36 @@ import type {
   FoodFilters,
   FoodIndex,
   FoodLookup,
-  WayOut,
+  SuggestedQuery,
 } from '../../types/search.type';
-import { everydayMatches } from './everydayMatches.helper';
+import { findEverydayMatches } from './everydayMatches.helper';
 import { applyFilters, NO_FILTERS } from './foodFilter.helper';
-import { suggestSpelling } from './spelling.helper';
+import { correctAccidentalMatch, suggestSpelling } from './spelling.helper';
 import { matchEntries, otherNamesSearched } from './wordSearch.helper';
 
-function wayOut(
+const countFoods = (index: FoodIndex, text: string, filters: FoodFilters) =>
+  applyFilters(index, matchEntries(index, text), filters).ranks.length;
+
+/** The query for a corrected `text`. It keeps `filters` unless they would hide every result. */
+function buildCorrectedQuery(
+  index: FoodIndex,
+  text: string | null,
+  filters: FoodFilters,
+): SuggestedQuery | null {
+  if (text === null) return null;
+  const keepsFilters = countFoods(index, text, filters) > 0;
+  return { text, filters: keepsFilters ? filters : NO_FILTERS, hiddenCount: 0 };
+}
+
+function suggestForEmptyResult(
   index: FoodIndex,
   text: string,
   filters: FoodFilters,
-): WayOut | null {
-  const count = (words: string, within: FoodFilters) =>
-    applyFilters(index, matchEntries(index, words), within).ranks.length;
-
-  const hiddenCount = count(text, NO_FILTERS);
+): SuggestedQuery | null {
+  const hiddenCount = countFoods(index, text, NO_FILTERS);
   if (hiddenCount > 0) return { text, filters: NO_FILTERS, hiddenCount };
-  const suggestion = suggestSpelling(index, text);
-  if (suggestion === null) return null;
-  return {
-    text: suggestion,
-    filters: count(suggestion, filters) > 0 ? filters : NO_FILTERS,
-    hiddenCount,
-  };
+  const correctedText = suggestSpelling(index, text, index.everydayWords);
+  return buildCorrectedQuery(index, correctedText, filters);
 }
 
 export function lookUpFoods(
@@ -38,12 +44,20 @@ export function lookUpFoods(
     matchEntries(index, text),
     filters,
   );
-  return {
-    ranks,
-    counts,
-    everydayRanks: everydayMatches(index, text, ranks),
-    otherNames: otherNamesSearched(index, text),
-    wayOut:
-      ranks.length === 0 && text !== '' ? wayOut(index, text, filters) : null,
-  };
+  const everydayRanks = findEverydayMatches(index, text, ranks);
+  const otherNames = otherNamesSearched(index, text);
+  const hasEverydayFood = ranks.some(rank => index.scopes[rank] > 0);
+
+  let suggestion = null;
+  if (text !== '' && ranks.length === 0) {
+    suggestion = suggestForEmptyResult(index, text, filters);
+  } else if (!hasEverydayFood && otherNames.length === 0) {
+    const correctedText = correctAccidentalMatch(
+      index,
+      text,
+      index.everydayWords,
+    );
+    suggestion = buildCorrectedQuery(index, correctedText, filters);
+  }
+  return { ranks, counts, everydayRanks, otherNames, suggestion };
 }

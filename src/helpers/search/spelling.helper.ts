@@ -1,119 +1,163 @@
-import editDistance from 'damerau-levenshtein';
-import { otherNames } from '../../data/otherNames';
 import type { WordIndex } from '../../types/search.type';
 import { isEmpty } from './entrySet.helper';
+import { listWordCorrections } from './wordCorrections.helper';
 import { wordForms } from './wordForms.helper';
-import { placesOf, timesLeading } from './wordIndex.helper';
+import { countLeadingUses, getPostings } from './wordIndex.helper';
 import { findEntries } from './wordSearch.helper';
 import { typedWords } from './words.helper';
 
-const CORRECTIONS_A_WORD = 6;
-/** With more words in doubt than this, a guess is worth little and costs much. */
-const MOST_DOUBTFUL_WORDS = 4;
+export interface Correction {
+  text: string;
+  /** The sum of the costs of its word corrections. */
+  cost: number;
+}
 
-const otherNameWords = Object.keys(otherNames).flatMap(names =>
-  names.split(/,? /),
-);
+/** Beyond this many suspect words, a correction is unreliable and slow to find. */
+const MAX_SUSPECT_COUNT = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 6;
 
-/** Known words that a slip or two could have made into this one: the nearest first, then the commonest. */
-function corrections(index: WordIndex, typed: string, slips: number): string[] {
-  if (!/^[a-z0-9]{3,}$/.test(typed) || !/[a-z]/.test(typed)) return [];
-  const letters = [...typed];
-  const couldBeNear = (word: string) =>
-    Math.abs(word.length - typed.length) <= slips &&
-    letters.filter(letter => !word.includes(letter)).length <= slips;
-  const near = [...index.words.keys(), ...otherNameWords]
-    .filter(word => word.length > 2 && couldBeNear(word))
-    .map(word => ({ word, steps: editDistance(typed, word).steps }));
-  // Other names match only whole, so a half-typed one finds nothing.
-  const completed = otherNameWords
-    .filter(word => word.startsWith(typed))
-    .map(word => ({ word, steps: 1 }));
+/** The words of `text` without stray symbols, such as the quotes of "tofu" or the star of tofu*. */
+const parseWords = (text: string) =>
+  typedWords(text)
+    .map(word => word.replace(/[^a-z0-9%&./]/g, ''))
+    .filter(Boolean);
 
-  const ranked = [...near, ...completed]
-    .filter(({ word, steps }) => word !== typed && steps <= slips)
-    .map(({ word, steps }) => ({
-      word,
-      // People seldom get the first letter wrong.
-      cost: steps + (word[0] === typed[0] ? 0 : 0.5),
-      uses: placesOf(index, word).length + 10 * timesLeading(index, word),
-    }))
-    .sort((a, b) => a.cost - b.cost || b.uses - a.uses);
-  return [...new Set(ranked.map(({ word }) => word))].slice(
-    0,
-    CORRECTIONS_A_WORD,
+/** Joins `parts`, each of which is a word, a pair of words, or '' for an omitted word. */
+const joinParts = (parts: string[]) => parts.filter(Boolean).join(' ');
+
+const replacePart = (parts: string[], position: number, part: string) =>
+  parts.map((oldPart, partIndex) => (partIndex === position ? part : oldPart));
+
+const hasResults = (index: WordIndex, text: string) =>
+  text !== '' && !isEmpty(findEntries(index, text.split(' ')));
+
+/** The positions of the words that match no entry, alone or joined with a neighbour. */
+function findUnknownPositions(index: WordIndex, words: string[]): number[] {
+  const joinedForms = wordForms(index, words).filter(
+    form => form.to - form.from > 1,
+  );
+  return [...words.keys()].filter(
+    position =>
+      !joinedForms.some(form => form.from <= position && position < form.to) &&
+      !hasResults(index, words[position]),
+  );
+}
+
+/** Corrects the words at `positions` in turn, backtracking when the search loses all its results. */
+function correctPositions(
+  index: WordIndex,
+  parts: string[],
+  [position, ...laterPositions]: number[],
+): Correction | null {
+  const typo = parts[position];
+  const allowsTwoEdits =
+    typo.length >= MIN_LENGTH_FOR_TWO_EDITS && !index.wordIds.has(typo);
+  const corrections = listWordCorrections(index, typo, allowsTwoEdits ? 2 : 1);
+
+  for (const { words, cost } of corrections) {
+    const nextParts = replacePart(parts, position, words.join(' '));
+    const text = joinParts(
+      nextParts.filter((_, partIndex) => !laterPositions.includes(partIndex)),
+    );
+    if (!hasResults(index, text)) continue;
+    if (laterPositions.length === 0) return { text, cost };
+    const rest = correctPositions(index, nextParts, laterPositions);
+    if (rest) return { text: rest.text, cost: cost + rest.cost };
+  }
+  return null;
+}
+
+/** The lowest-cost correction. A tie goes to the earliest. */
+const pickCheapest = (corrections: (Correction | null)[]) =>
+  corrections
+    .filter(correction => correction !== null)
+    .sort((a, b) => a.cost - b.cost)
+    .at(0) ?? null;
+
+function correctSpelling(
+  index: WordIndex,
+  words: string[],
+  targetIndexes: WordIndex[],
+): Correction | null {
+  const unknownPositions = findUnknownPositions(index, words);
+  const countUses = (position: number) =>
+    getPostings(index, words[position]).length;
+  // With no unknown word, one may still be wrong ("peanut batter"). The rarest is the likeliest.
+  const suspectSets =
+    unknownPositions.length > 0
+      ? [unknownPositions]
+      : [...words.keys()]
+          .sort((a, b) => countUses(a) - countUses(b))
+          .map(position => [position]);
+  if (suspectSets.flat().length > MAX_SUSPECT_COUNT) return null;
+
+  return pickCheapest(
+    targetIndexes.flatMap(targetIndex =>
+      suspectSets.map(positions =>
+        correctPositions(targetIndex, words, positions),
+      ),
+    ),
+  );
+}
+
+/** Omits the word that starts the fewest names of `commonIndex`, as it is the least likely to be the food. */
+function omitOneWord(
+  index: WordIndex,
+  words: string[],
+  commonIndex: WordIndex,
+) {
+  const measureImportance = (word: string) =>
+    Math.max(
+      0,
+      ...wordForms(commonIndex, [word]).map(form =>
+        countLeadingUses(commonIndex, form.phrases[0][0]),
+      ),
+    );
+  const unknownPositions = findUnknownPositions(index, words);
+  const positions =
+    unknownPositions.length > 0 ? unknownPositions : [...words.keys()];
+  if (positions.length > MAX_SUSPECT_COUNT) return undefined;
+
+  return positions
+    .sort((a, b) => measureImportance(words[a]) - measureImportance(words[b]))
+    .map(position => joinParts(replacePart(words, position, '')))
+    .find(text => hasResults(index, text));
+}
+
+/**
+ * For a `text` with no results in `index`, returns a similar text that has some:
+ * with its spelling corrected or, failing that, with one word omitted.
+ * `commonIndex` holds a subset of the names in `index`, and its corrections win ties.
+ */
+export function suggestSpelling(
+  index: WordIndex,
+  text: string,
+  commonIndex = index,
+): string | null {
+  const words = parseWords(text);
+  if (hasResults(index, joinParts(words))) return joinParts(words);
+  return (
+    correctSpelling(index, words, [commonIndex, index])?.text ??
+    omitOneWord(index, words, commonIndex) ??
+    null
   );
 }
 
 /**
- * For a search that finds nothing, a near one that is sure to find something:
- * with its spelling mended or, failing that, with one word fewer.
+ * Corrects a typo that has results by accident, as "hony" has in "Symphony".
+ * Returns null unless one edit to one non-word makes `text` match `commonIndex`.
  */
-export function suggestSpelling(index: WordIndex, text: string): string | null {
-  // Stray marks go first: "tofu" in quotes, or tofu*.
-  const words = typedWords(text)
-    .map(word => word.replace(/[^a-z0-9%&./]/g, ''))
-    .filter(Boolean);
-  const finds = (attempt: string[]) => {
-    const kept = attempt.filter(Boolean);
-    return kept.length > 0 && !isEmpty(findEntries(index, kept));
-  };
-  const withWord = (attempt: string[], at: number, word: string) =>
-    attempt.map((old, position) => (position === at ? word : old));
-
-  const forms = wordForms(index, words);
-  const formsOf = (at: number) =>
-    forms.filter(form => form.from <= at && at < form.to);
-  const everyPosition = [...words.keys()];
-  const unknown = everyPosition.filter(
-    at => formsOf(at).length === 0 && !finds([words[at]]),
+export function correctAccidentalMatch(
+  index: WordIndex,
+  text: string,
+  commonIndex: WordIndex,
+): string | null {
+  const words = parseWords(text);
+  const positions = [...words.keys()].filter(
+    position => !index.wordIds.has(words[position]),
   );
-  const doubtful = unknown.length > 0 ? unknown : everyPosition;
-
-  /** Fills the blanks at these positions, in turn, with corrections that keep some result. */
-  function mend(
-    attempt: string[],
-    [at, ...later]: number[],
-  ): string[] | undefined {
-    for (const word of corrections(
-      index,
-      words[at],
-      words[at].length > 4 && unknown.includes(at) ? 2 : 1,
-    )) {
-      const next = withWord(attempt, at, word);
-      const mended =
-        finds(next) && (later.length === 0 ? next : mend(next, later));
-      if (mended) return mended;
-    }
-  }
-
-  function mendSpelling() {
-    if (unknown.length > 0)
-      return mend(
-        words.map((word, at) => (unknown.includes(at) ? '' : word)),
-        unknown,
-      );
-    // Every word is real, but one may be the wrong word: "peanut batter". Suspect the rarest first.
-    const uses = (at: number) => placesOf(index, words[at]).length;
-    return [...doubtful]
-      .sort((a, b) => uses(a) - uses(b))
-      .map(at => mend(words, [at]))
-      .find(Boolean);
-  }
-
-  function dropWord() {
-    const importance = (at: number) =>
-      Math.max(
-        0,
-        ...formsOf(at).map(form => timesLeading(index, form.phrases[0][0])),
-      );
-    return [...doubtful]
-      .sort((a, b) => importance(a) - importance(b))
-      .map(at => withWord(words, at, ''))
-      .find(finds);
-  }
-
-  if (finds(words)) return words.join(' ');
-  if (doubtful.length > MOST_DOUBTFUL_WORDS) return null;
-  return (mendSpelling() ?? dropWord())?.filter(Boolean).join(' ') ?? null;
+  if (positions.length !== 1 || hasResults(commonIndex, joinParts(words)))
+    return null;
+  const correction = correctPositions(commonIndex, words, positions);
+  return correction?.cost === 1 ? correction.text : null;
 }

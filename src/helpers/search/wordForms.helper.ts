@@ -76,7 +76,7 @@ function splits(word: string, isRealWord: boolean): Spelling[] {
 
 /** The typed words as whole words: singular, plural, joined, split, and under USDA's names. Only forms that the index could match. */
 export function wordForms(index: WordIndex, words: string[]): WordForm[] {
-  const known = (word: string) => index.words.has(word);
+  const known = (word: string) => index.wordIds.has(word);
   const forms: WordForm[] = [];
   for (let from = 0; from < words.length; from++) {
     for (

@@ -2,82 +2,89 @@ import type { WordIndex } from '../../types/search.type';
 import { addEntry, emptySet, type EntrySet } from './entrySet.helper';
 import { punctuationIn, splitWords } from './words.helper';
 
-/** A place is an entry's number, followed by this many bits for the word's position in it. */
+/** A posting is an entry number, followed by this many bits for the word's position in the entry. */
 const POSITION_BITS = 10;
+const POSITION_MASK = (1 << POSITION_BITS) - 1;
 
-/** Indexes entries, each given as all the names it goes by. */
+/** Builds an inverted index. Each of `entries` is the list of that entry's names. */
 export function buildWordIndex(entries: string[][]): WordIndex {
-  const placesOfWord = new Map<string, number[]>();
-  let place = 0;
-  const add = (word: string) => {
-    const places = placesOfWord.get(word);
-    if (places) places.push(place++);
-    else placesOfWord.set(word, [place++]);
+  const postingsByWord = new Map<string, number[]>();
+  let nextPosting = 0;
+  const addWord = (word: string) => {
+    const wordPostings = postingsByWord.get(word);
+    if (wordPostings) wordPostings.push(nextPosting++);
+    else postingsByWord.set(word, [nextPosting++]);
   };
   entries.forEach((names, entry) => {
-    place = entry << POSITION_BITS;
+    nextPosting = entry << POSITION_BITS;
     for (const name of names) {
-      splitWords(name).forEach(add);
-      punctuationIn(name).forEach(add);
-      // A gap, so that no phrase runs from one name into the next.
-      place++;
+      splitWords(name).forEach(addWord);
+      punctuationIn(name).forEach(addWord);
+      // Skipping a position stops a phrase from spanning two names.
+      nextPosting++;
     }
   });
 
-  const lists = [...placesOfWord.values()];
-  const starts = new Uint32Array(lists.length + 1);
-  lists.forEach(
-    (list, word) => (starts[word + 1] = starts[word] + list.length),
-  );
-  const places = new Uint32Array(starts[lists.length]);
-  lists.forEach((list, word) => places.set(list, starts[word]));
+  const lists = [...postingsByWord.values()];
+  const offsets = new Uint32Array(lists.length + 1);
+  lists.forEach((list, wordId) => {
+    offsets[wordId + 1] = offsets[wordId] + list.length;
+  });
+  const postings = new Uint32Array(offsets[lists.length]);
+  lists.forEach((list, wordId) => postings.set(list, offsets[wordId]));
   return {
     size: entries.length,
-    words: numberWords([...placesOfWord.keys()]),
-    starts,
-    places,
+    wordIds: assignWordIds([...postingsByWord.keys()]),
+    offsets,
+    postings,
   };
 }
 
-export const numberWords = (words: string[]) =>
-  new Map(words.map((word, id) => [word, id]));
+export const assignWordIds = (words: string[]) =>
+  new Map(words.map((word, wordId) => [word, wordId]));
 
-export function placesOf(
-  { words, starts, places }: WordIndex,
+export function getPostings(
+  { wordIds, offsets, postings }: WordIndex,
   word: string,
 ): Uint32Array {
-  const id = words.get(word);
-  return id === undefined
+  const wordId = wordIds.get(word);
+  return wordId === undefined
     ? new Uint32Array()
-    : places.subarray(starts[id], starts[id + 1]);
+    : postings.subarray(offsets[wordId], offsets[wordId + 1]);
 }
 
-/** How many entries have the word first or second, which is where a name says what the food is. */
-export const timesLeading = (index: WordIndex, word: string) =>
-  placesOf(index, word).filter(place => place % 2 ** POSITION_BITS < 2).length;
+/** Counts the entries that have `word` first or second, where a name identifies the food. */
+export const countLeadingUses = (index: WordIndex, word: string) =>
+  getPostings(index, word).filter(posting => (posting & POSITION_MASK) < 2)
+    .length;
 
-/** The entries that have these letters anywhere in a word. */
-export function entriesContaining(index: WordIndex, letters: string): EntrySet {
-  const found = emptySet(index.size);
-  index.words.forEach((id, word) => {
-    if (!word.includes(letters)) return;
-    for (let at = index.starts[id]; at < index.starts[id + 1]; at++) {
-      addEntry(found, index.places[at] >>> POSITION_BITS);
-    }
-  });
-  return found;
-}
-
-/** The entries that have these whole words one after another. */
-export function entriesWithPhrase(
-  index: WordIndex,
-  [first, ...rest]: string[],
+export function findEntriesWithSubstring(
+  { size, wordIds, offsets, postings }: WordIndex,
+  substring: string,
 ): EntrySet {
-  const found = emptySet(index.size);
-  const following = rest.map(word => new Set(placesOf(index, word)));
-  placesOf(index, first).forEach(place => {
-    if (following.every((places, at) => places.has(place + at + 1)))
-      addEntry(found, place >>> POSITION_BITS);
+  const entries = emptySet(size);
+  wordIds.forEach((wordId, word) => {
+    if (!word.includes(substring)) return;
+    for (let offset = offsets[wordId]; offset < offsets[wordId + 1]; offset++)
+      addEntry(entries, postings[offset] >>> POSITION_BITS);
   });
-  return found;
+  return entries;
+}
+
+/** Finds the entries that have the given whole words at consecutive positions. */
+export function findEntriesWithPhrase(
+  index: WordIndex,
+  [firstWord, ...laterWords]: string[],
+): EntrySet {
+  const entries = emptySet(index.size);
+  const laterPostings = laterWords.map(
+    word => new Set(getPostings(index, word)),
+  );
+  getPostings(index, firstWord).forEach(posting => {
+    const startsPhrase = laterPostings.every((postings, wordIndex) =>
+      postings.has(posting + wordIndex + 1),
+    );
+    if (startsPhrase) addEntry(entries, posting >>> POSITION_BITS);
+  });
+  return entries;
 }

@@ -8,12 +8,15 @@ import {
   type EntrySet,
 } from './entrySet.helper';
 import { wordForms, type WordForm } from './wordForms.helper';
-import { entriesContaining, entriesWithPhrase } from './wordIndex.helper';
+import {
+  findEntriesWithSubstring,
+  findEntriesWithPhrase,
+} from './wordIndex.helper';
 import { typedWords } from './words.helper';
 
 const entriesWithForm = (index: WordIndex, form: WordForm) =>
   form.phrases
-    .map(phrase => entriesWithPhrase(index, phrase))
+    .map(phrase => findEntriesWithPhrase(index, phrase))
     .reduce(intersection);
 
 /** The entries that have every word: as typed, anywhere in a word, or whole in another form. */
@@ -22,7 +25,10 @@ export function findEntries(index: WordIndex, words: string[]): EntrySet {
   // A form may cover several words, so `upTo[n]` keeps the entries that have the first n.
   const upTo = [fullSet(index.size)];
   words.forEach((word, at) => {
-    const asTyped = intersection(upTo[at], entriesContaining(index, word));
+    const asTyped = intersection(
+      upTo[at],
+      findEntriesWithSubstring(index, word),
+    );
     const otherwise = forms
       .filter(form => form.to === at + 1)
       .map(form => intersection(upTo[form.from], entriesWithForm(index, form)));

@@ -2,39 +2,44 @@ import {
   applyFilters,
   NO_FILTERS,
 } from '../../helpers/search/foodFilter.helper';
-import { numberWords } from '../../helpers/search/wordIndex.helper';
+import {
+  assignWordIds,
+  buildWordIndex,
+} from '../../helpers/search/wordIndex.helper';
 import type { Sql } from '../../types/database.type';
 import type {
   BandCounts,
+  EverydayNames,
   FoodFacets,
   FoodIndex,
+  StoredFoodIndex,
 } from '../../types/search.type';
 
 interface IndexRow extends FoodFacets {
   words: string;
   everyday: string;
-  starts: Uint8Array;
-  places: Uint8Array;
+  offsets: Uint8Array;
+  postings: Uint8Array;
 }
 
 const toBytes = (numbers: Uint32Array) => new Uint8Array(numbers.buffer);
-// The copy starts on a four-byte boundary, which a blob need not.
+// The copy begins on a four-byte boundary, which a blob need not.
 const toNumbers = (bytes: Uint8Array) =>
   new Uint32Array(new Uint8Array(bytes).buffer);
 
 /** Stores the index as one row. The band counts stand apart, so that launch need not read it. */
-export async function writeFoodIndex(tx: Sql, index: FoodIndex) {
+export async function writeFoodIndex(tx: Sql, index: StoredFoodIndex) {
   await tx.exec(`
     CREATE TABLE catalogue_index (
-      words TEXT, starts BLOB, places BLOB,
+      words TEXT, offsets BLOB, postings BLOB,
       bands BLOB, "groups" BLOB, scopes BLOB, everyday TEXT
     );
     CREATE TABLE catalogue_band_counts (json TEXT NOT NULL);
   `);
   await tx.run('INSERT INTO catalogue_index VALUES (?, ?, ?, ?, ?, ?, ?)', [
-    [...index.words.keys()].join(' '),
-    toBytes(index.starts),
-    toBytes(index.places),
+    [...index.wordIds.keys()].join(' '),
+    toBytes(index.offsets),
+    toBytes(index.postings),
     index.bands,
     index.groups,
     index.scopes,
@@ -52,13 +57,15 @@ export async function writeFoodIndex(tx: Sql, index: FoodIndex) {
 
 export async function readFoodIndex(sql: Sql): Promise<FoodIndex> {
   const [row] = await sql.all<IndexRow>('SELECT * FROM catalogue_index');
+  const everyday: EverydayNames[] = JSON.parse(row.everyday);
   return {
     ...row,
     size: row.bands.length,
-    words: numberWords(row.words.split(' ')),
-    everyday: JSON.parse(row.everyday),
-    starts: toNumbers(row.starts),
-    places: toNumbers(row.places),
+    wordIds: assignWordIds(row.words.split(' ')),
+    everyday,
+    everydayWords: buildWordIndex(everyday.map(food => [food.plainName])),
+    offsets: toNumbers(row.offsets),
+    postings: toNumbers(row.postings),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { Favourite } from '../types/lists.type';
 import { sortByProtein } from './search/foodIndex.helper';
 
-/** Highest protein first, and last those whose food has gone. */
+/** Sorts by protein, descending. Favourites whose `food` is null come last. */
 export const sortFavourites = (favourites: Favourite[]): Favourite[] =>
   sortByProtein(
     favourites.map(favourite => ({

@@ -21,7 +21,7 @@ import { useUndoOffer } from './useUndoOffer';
 
 const FAVOURITES_KEY = ['favourites'];
 
-/** In protein order, and last those whose food has gone. */
+/** Sorted by protein, descending. Favourites whose `food` is null come last. */
 export function useFavourites() {
   const { db } = useAppParts();
   return useQuery({
@@ -36,17 +36,17 @@ export function useFavouriteActions() {
   const { clock } = useAppParts();
   const client = useQueryClient();
   const write = useStoredWrite<Favourite[]>(FAVOURITES_KEY);
-  const toast = useToast();
+  const showToast = useToast();
   const offerUndo = useUndoOffer();
 
   return useMemo(() => {
-    const add = (favourite: Favourite) =>
+    const starFood = (favourite: Favourite) =>
       write(
         db => addFavourite(db, favourite),
         list => insertFavourite(list, favourite),
       );
 
-    async function remove(favourite: Favourite) {
+    async function unstarFood(favourite: Favourite) {
       const { foodId, food, name } = favourite;
       const { ok } = await write(
         db => removeFavourite(db, foodId),
@@ -55,24 +55,24 @@ export function useFavouriteActions() {
       if (ok)
         offerUndo(
           `${food ? shortName(food) : name} removed from favourites`,
-          () => add(favourite),
+          () => starFood(favourite),
         );
     }
 
-    async function toggle(food: Food) {
-      // The cache knows of a tap before the screen has rendered it.
-      const latest = client.getQueryData<Favourite[]>(FAVOURITES_KEY) ?? [];
-      const starred = findFavourite(latest, food.fdcId);
-      if (starred) return remove(starred);
-      const { ok } = await add({
+    async function toggleStar(food: Food) {
+      // The cache includes optimistic updates that have not been rendered yet.
+      const favourites = client.getQueryData<Favourite[]>(FAVOURITES_KEY) ?? [];
+      const existing = findFavourite(favourites, food.fdcId);
+      if (existing) return unstarFood(existing);
+      const { ok } = await starFood({
         foodId: food.fdcId,
         name: food.name,
         food,
         addedAt: clock().toISOString(),
       });
-      if (ok) toast({ message: 'Added to favourites' });
+      if (ok) showToast({ message: 'Added to favourites' });
     }
 
-    return { toggle, remove };
-  }, [client, clock, offerUndo, toast, write]);
+    return { toggleStar, unstarFood };
+  }, [client, clock, offerUndo, showToast, write]);
 }

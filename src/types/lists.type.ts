@@ -37,3 +37,9 @@ export interface GroceryAddition {
   /** A recipe's amount, merged into the row's `quantityText`. */
   grams?: number;
 }
+
+/** The state of a quantity input. */
+export interface QuantityDraft {
+  text: string;
+  error?: string;
+}

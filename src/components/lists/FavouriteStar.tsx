@@ -5,7 +5,7 @@ import { IconButton } from '../IconButton';
 
 export function FavouriteStar({ food }: { food: Food }) {
   const { data: favourites = [] } = useFavourites();
-  const { toggle } = useFavouriteActions();
+  const { toggleStar } = useFavouriteActions();
   const isFavourite = findFavourite(favourites, food.fdcId) !== undefined;
   return (
     <IconButton
@@ -13,7 +13,7 @@ export function FavouriteStar({ food }: { food: Food }) {
       icon={isFavourite ? 'star' : 'star-outline'}
       colour={isFavourite ? 'star' : 'brand'}
       label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
-      onPress={() => toggle(food)}
+      onPress={() => toggleStar(food)}
     />
   );
 }

@@ -1,16 +1,29 @@
-import type { GroceryItem } from '../../types/lists.type';
+import type { GroceryItem, QuantityDraft } from '../../types/lists.type';
 import { formatWeight } from '../format.helper';
 import { limitCharacters, onOneLine } from '../text.helper';
 import { parseTypedNumber } from '../typedNumber.helper';
 
-export const MAX_QUANTITY_LENGTH = 40;
+const MAX_QUANTITY_LENGTH = 40;
 
 /** Larger values count as custom text, so that a sum never loses precision. */
 const MAX_SUMMABLE_GRAMS = 1e9;
 
-/** Converts input to one line of at most `MAX_QUANTITY_LENGTH` graphemes. */
-export const normaliseQuantity = (text: string) =>
-  limitCharacters(onOneLine(text), MAX_QUANTITY_LENGTH);
+/**
+ * Limits `editedText` to one line of `MAX_QUANTITY_LENGTH` graphemes. Excess appended
+ * text is truncated. Any other oversized edit is rejected, so that none of `currentText` is lost.
+ */
+export function limitQuantityEdit(
+  currentText: string,
+  editedText: string,
+): QuantityDraft {
+  const text = onOneLine(editedText);
+  const truncatedText = limitCharacters(text, MAX_QUANTITY_LENGTH);
+  if (truncatedText === text) return { text };
+  return {
+    text: text.startsWith(currentText) ? truncatedText : currentText,
+    error: `Use at most ${MAX_QUANTITY_LENGTH} characters.`,
+  };
+}
 
 /** Returns 0 for blank text and null for custom text. A number without a unit is a count, so it is custom. */
 function parseQuantityGrams(quantityText: string): number | null {

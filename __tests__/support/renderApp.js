@@ -1,5 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { App } from '../../App';
+import { createConnection, fetchStandInResponse } from './nutrition';
 import { catalogueWith, connect } from './sqlite';
 
 jest.useFakeTimers();
@@ -14,10 +15,12 @@ export async function settle() {
 
 /** Renders the whole app on real SQLite. */
 export async function renderApp(parts = {}) {
-  const connection = connect();
+  const database = connect();
   render(
     <App
-      openDatabase={async () => connection}
+      openDatabase={async () => database}
+      nutritionSource={fetchStandInResponse}
+      connection={createConnection()}
       clock={() => new Date()}
       catalogue={catalogueWith()}
       {...parts}

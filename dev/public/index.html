@@ -38,9 +38,80 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* The body is the phone frame, so left: 100% is outside it. */
+      #switch-panel {
+        position: absolute;
+        top: 0;
+        left: 100%;
+        box-sizing: border-box;
+        width: 200px;
+        margin: 16px;
+        padding: 14px;
+        border-radius: 12px;
+        font:
+          14px/1.4 system-ui,
+          sans-serif;
+        color: #0f172a;
+        background: #fff;
+        accent-color: #047857;
+        fieldset {
+          margin: 0 0 8px;
+          padding: 0;
+          border: 0;
+        }
+        legend {
+          padding: 0;
+          font-weight: 600;
+        }
+        p {
+          margin: 0 0 8px;
+          color: #475569;
+        }
+        label {
+          display: block;
+          padding: 5px 0;
+          cursor: pointer;
+        }
+        button {
+          width: 100%;
+          margin-top: 6px;
+          padding: 5px;
+          font: inherit;
+        }
+      }
+      @media (width < 900px) {
+        #switch-panel {
+          display: none;
+        }
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <!-- nutrition/switchPanel.ts handles these controls. -->
+    <aside id="switch-panel">
+      <fieldset>
+        <legend>Nutrition source</legend>
+        <p id="source-name"></p>
+        <label>
+          <input type="radio" name="source" value="normal" checked /> Normal
+        </label>
+        <label>
+          <input type="radio" name="source" value="slow" /> Slow (over 10 s)
+        </label>
+        <label>
+          <input type="radio" name="source" value="offline" /> Offline
+        </label>
+        <label>
+          <input type="radio" name="source" value="error" /> HTTP error (500)
+        </label>
+        <label>
+          <input type="radio" name="source" value="429" /> Rate limited (429)
+        </label>
+      </fieldset>
+      <p>A fresh cache entry is used without a request.</p>
+      <button id="expire-cache">Expire the cache</button>
+      <button id="empty-cache">Empty the cache</button>
+    </aside>
   </body>
 </html>

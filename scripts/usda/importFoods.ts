@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { foodGroups } from '../../src/data/foodGroups';
 import type { UsdaFood } from '../../src/types/food.type';
 import { inRepo } from '../paths';
+import { importStandIn } from './importStandIn';
 import { CORE_FIELDS, joinReleases, roundsTo } from './joinReleases';
 import { readLegacy, readSr28 } from './releases';
 
@@ -25,22 +26,21 @@ function groupOfNewFood(name: string): number {
   return group.id;
 }
 
-const foods = joinReleases(readLegacy(), readSr28()).map(
-  ({ food, earlier }): UsdaFood => {
-    const core = { ...food.core };
-    // One decimal alone would put 9.99 g in the 10 g band.
-    for (const field of CORE_FIELDS) {
-      const fine = earlier?.core[field] ?? null;
-      if (fine !== null && roundsTo(fine, core[field])) core[field] = fine;
-    }
-    return {
-      fdcId: food.fdcId,
-      name: food.name,
-      groupId: earlier?.groupId ?? groupOfNewFood(food.name),
-      ...core,
-    };
-  },
-);
+const joinedFoods = joinReleases(readLegacy(), readSr28());
+const foods = joinedFoods.map(({ food, earlier }): UsdaFood => {
+  const core = { ...food.core };
+  // One decimal alone would put 9.99 g in the 10 g band.
+  for (const field of CORE_FIELDS) {
+    const fine = earlier?.core[field] ?? null;
+    if (fine !== null && roundsTo(fine, core[field])) core[field] = fine;
+  }
+  return {
+    fdcId: food.fdcId,
+    name: food.name,
+    groupId: earlier?.groupId ?? groupOfNewFood(food.name),
+    ...core,
+  };
+});
 
 const lines = foods
   .sort((a, b) => a.fdcId - b.fdcId)
@@ -50,3 +50,5 @@ writeFileSync(
   `[\n${lines.join(',\n')}\n]\n`,
 );
 console.log(`Wrote ${foods.length} foods.`);
+
+importStandIn(joinedFoods);

@@ -23,8 +23,8 @@ export function RecipeDetailScreen({ route }: ScreenProps<'RecipeDetail'>) {
             recipe ? (
               <>
                 <RecipeOverview recipe={recipe} />
-                <RecipeNutrition recipe={recipe} />
                 <AddIngredientsButton key={recipe.id} recipe={recipe} />
+                <RecipeNutrition recipe={recipe} />
                 <IngredientsCard recipe={recipe} />
                 <StepsCard steps={recipe.steps} />
                 <Disclaimer />

@@ -12,7 +12,7 @@ export function NoRecipes({ suggestion, onSearch }: Props) {
     <StateMessage
       icon="search"
       title="No recipes match"
-      detail="Try a dish or an ingredient, such as salad or lentils."
+      detail="Try a dish, an ingredient or a meal, such as salad, lentils or breakfast."
     >
       {suggestion !== null && (
         <DidYouMean text={suggestion} onPress={() => onSearch(suggestion)} />

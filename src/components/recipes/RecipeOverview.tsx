@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/layout';
 import { MEAL_SLOTS } from '../../constants/mealSlots';
+import { palette } from '../../constants/palette';
 import { arrange } from '../../constants/surfaces';
+import { formatGrams } from '../../helpers/format.helper';
 import { formatRecipeTime, getDietLabel } from '../../helpers/recipe.helper';
 import type { Recipe } from '../../types/recipe.type';
 import { AppText } from '../AppText';
@@ -24,7 +26,13 @@ export function RecipeOverview({ recipe }: { recipe: Recipe }) {
   const dietLabel = getDietLabel(recipe);
   return (
     <>
-      <RecipeImage imageAsset={recipe.imageAsset} style={styles.hero} />
+      <RecipeImage imageAsset={recipe.imageAsset} style={styles.hero}>
+        <View style={styles.badge}>
+          <AppText variant="small" weight="bold" colour="onBrand">
+            {formatGrams(recipe.perServing.proteinG)} protein per serving
+          </AppText>
+        </View>
+      </RecipeImage>
       <View style={styles.text}>
         <AppText role="heading" variant="title">
           {recipe.title}
@@ -44,7 +52,20 @@ export function RecipeOverview({ recipe }: { recipe: Recipe }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { width: '100%', aspectRatio: 3 / 2, borderRadius: radius.hero },
+  hero: {
+    width: '100%',
+    aspectRatio: 3 / 2,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    borderRadius: radius.hero,
+  },
+  badge: {
+    margin: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.card,
+    backgroundColor: palette.brand,
+  },
   text: { gap: space.xs },
   attributes: {
     flexDirection: 'row',

@@ -1,8 +1,8 @@
 import type { PlanDayEntry } from '../../types/plan.type';
 import { pantry } from './pantry';
 
+const CHEDDAR_ID = 173414;
 const COOKED_EDAMAME_ID = 168411;
-const PISTACHIOS_ID = 170184;
 
 export const plan: PlanDayEntry[] = [
   {
@@ -11,7 +11,7 @@ export const plan: PlanDayEntry[] = [
       { slot: 'breakfast', recipeId: 1 }, // Yogurt and berry bowl
       { slot: 'lunch', recipeId: 9 }, // Red lentil dal
       { slot: 'dinner', recipeId: 14 }, // Lemon chicken
-      { slot: 'snack', foodId: pantry.almonds, grams: 30 },
+      { slot: 'snack', foodId: pantry.peanuts, grams: 30 },
     ],
   },
   {
@@ -56,7 +56,7 @@ export const plan: PlanDayEntry[] = [
       { slot: 'breakfast', recipeId: 6 }, // Bean and egg tacos
       { slot: 'lunch', recipeId: 10 }, // Soba bowl
       { slot: 'dinner', recipeId: 20 }, // Cod stew
-      { slot: 'snack', foodId: PISTACHIOS_ID, grams: 30 },
+      { slot: 'snack', foodId: CHEDDAR_ID, grams: 30 },
     ],
   },
   {

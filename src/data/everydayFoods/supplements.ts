@@ -8,5 +8,4 @@ export const supplements: Row[] = [
   [173177, 'Whey protein isolate powder', '1 scoop', 29, 'meat', 'avoidInPregnancy', 'supplement'],
   [173158, 'Protein bar', '1 bar', 53, 'meat', 'ready', 'avoidInPregnancy', 'supplement'],
   [173170, 'Protein shake', '1 bottle', 295, 'meat', 'ready', 'avoidInPregnancy', 'supplement'],
-  [170495, 'Spirulina, dried', '1 tbsp', 7, 'vegan', 'avoidInPregnancy', 'supplement'],
 ];

@@ -7,7 +7,10 @@ import Animated, {
 import { motionMs, radius } from '../constants/layout';
 import { palette } from '../constants/palette';
 
-const EASE = { duration: motionMs.bar, easing: Easing.out(Easing.cubic) };
+export const EASE = {
+  duration: motionMs.bar,
+  easing: Easing.out(Easing.cubic),
+};
 
 /** A bar that eases to a fraction of its width. The text beside it gives the figure. */
 export function Meter({

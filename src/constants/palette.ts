@@ -55,3 +55,13 @@ export const bmiColours = {
   overweight: '#F59E0B',
   obese: '#EF4444',
 } as const;
+
+/** The segments of a stacked bar on the dark card, in order. */
+export const segmentColours = [
+  '#86EFAC',
+  '#7DD3FC',
+  '#FDE68A',
+  '#C4B5FD',
+  '#2DD4BF',
+  '#E2E8F0',
+] as const;

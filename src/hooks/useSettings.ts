@@ -1,7 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useAppParts } from '../context/AppPartsContext';
-import { dailyReference } from '../helpers/reference.helper';
+import { getDailyReference } from '../helpers/reference.helper';
 import {
   DEFAULT_SETTINGS,
   readSettings,
@@ -37,5 +37,5 @@ export function useChangeSettings() {
 
 /** Grams of protein a day, or null until the user has chosen. */
 export const useDailyReference = (): number | null =>
-  useQuery({ ...settingsQuery(useAppParts().db), select: dailyReference })
+  useQuery({ ...settingsQuery(useAppParts().db), select: getDailyReference })
     .data ?? null;

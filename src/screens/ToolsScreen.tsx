@@ -1,6 +1,7 @@
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollingBody } from '../components/ScrollingBody';
 import { TabHeader } from '../components/TabHeader';
+import { CalculatorLink } from '../components/tools/CalculatorLink';
 import { ReferenceLink } from '../components/tools/ReferenceLink';
 import { ToolLink } from '../components/tools/ToolLink';
 import { useAppNavigation } from '../hooks/useAppNavigation';
@@ -12,12 +13,7 @@ export function ToolsScreen() {
       <TabHeader icon="calculator" eyebrow="Work it out" title="Tools" />
       <ScrollingBody>
         <ReferenceLink onPress={() => navigation.navigate('DailyReference')} />
-        <ToolLink
-          icon="calculator-outline"
-          title="Protein & nutrient calculator"
-          detail="Add up any foods, by weight"
-          onPress={() => navigation.navigate('Calculator')}
-        />
+        <CalculatorLink onPress={() => navigation.navigate('Calculator')} />
         <ToolLink
           icon="body-outline"
           title="BMI"

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { surfaces } from '../../constants/surfaces';
 import { formatGrams, formatNumber } from '../../helpers/format.helper';
 import { shareOfReference } from '../../helpers/reference.helper';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDailyReference } from '../../hooks/useSettings';
-import { AppText } from '../AppText';
 import { Meter } from '../Meter';
 import { DarkLink } from './DarkLink';
 import { Readout } from './Readout';
+import { ReadoutAside } from './ReadoutAside';
 
 interface Props {
   label: string;
@@ -45,16 +45,7 @@ export function ProteinSummary({
     <View testID="protein-summary" style={surfaces.dark}>
       <Readout label={label} figure={figure}>
         {lead !== undefined && (
-          <View accessible style={styles.share}>
-            <AppText variant="heading" colour="darkText" align="right">
-              {lead}
-            </AppText>
-            {rest.length > 0 && (
-              <AppText variant="caption" colour="darkSecondary" align="right">
-                {rest.join(' ')}
-              </AppText>
-            )}
-          </View>
+          <ReadoutAside figure={lead} caption={rest.join(' ')} />
         )}
       </Readout>
       {referenceG === null ? (
@@ -71,7 +62,3 @@ export function ProteinSummary({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  share: { flexGrow: 1, flexShrink: 1 },
-});

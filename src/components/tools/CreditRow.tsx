@@ -12,11 +12,11 @@ import { Tappable } from '../Tappable';
 
 /** Names a work and its makers, and opens its licence. */
 export function CreditRow({ work, detail, licenceName, licenceText }: Credit) {
-  const [reading, setReading] = useState(false);
+  const [isLicenceOpen, setLicenceOpen] = useState(false);
   return (
     <>
       <Tappable
-        onPress={() => setReading(true)}
+        onPress={() => setLicenceOpen(true)}
         style={[arrange.row, styles.row]}
       >
         <View style={arrange.fill}>
@@ -30,11 +30,15 @@ export function CreditRow({ work, detail, licenceName, licenceText }: Credit) {
         </View>
         <Icon name="chevron-forward" size={18} colour="faint" />
       </Tappable>
-      {reading && (
-        <Sheet tall title={`${work} licence`} onClose={() => setReading(false)}>
+      {isLicenceOpen && (
+        <Sheet
+          tall
+          title={`${work} licence`}
+          onClose={() => setLicenceOpen(false)}
+        >
           <ScrollView tabIndex={0} contentContainerStyle={styles.licence}>
-            {paragraphsOf(licenceText).map((paragraph, place) => (
-              <AppText key={place} selectable variant="small">
+            {paragraphsOf(licenceText).map((paragraph, index) => (
+              <AppText key={index} selectable variant="small">
                 {paragraph}
               </AppText>
             ))}

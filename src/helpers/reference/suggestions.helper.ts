@@ -12,8 +12,12 @@ import { selectServing } from './servingSizes.helper';
 export const SUGGESTION_PAGE_SIZE = 4;
 const MAX_SUGGESTIONS = 3 * SUGGESTION_PAGE_SIZE;
 
-/** A serving that exceeds `toGoG` by more than this ranks below those that do not. */
+/** Limits non-favourites to the most common foods, so that an unusual one cannot rank first by its size. */
+const MAX_FOODS_PER_CATEGORY = 4;
+
+/** A serving is oversized if it exceeds both `toGoG + MAX_EXCESS_G` and `SNACK_PROTEIN_G`. */
 const MAX_EXCESS_G = 6;
+const SNACK_PROTEIN_G = 10;
 
 interface SuggestionInput {
   /** In catalogue order, which puts the most common foods first. */
@@ -38,8 +42,8 @@ function omitVariants(suggestions: Suggestion[], existingFoods: Food[]) {
   });
 }
 
-/** Round-robin order: the first suggestion of every category, then the second of each, and so on. */
-function interleaveCategories(suggestions: Suggestion[]): Suggestion[] {
+/** Round n holds the nth suggestion of every category, so no round repeats a category. */
+function groupIntoRounds(suggestions: Suggestion[]): Suggestion[][] {
   const countByCategory = new Map<ProteinCategory, number>();
   const rounds: Suggestion[][] = [];
   for (const suggestion of suggestions) {
@@ -49,25 +53,35 @@ function interleaveCategories(suggestions: Suggestion[]): Suggestion[] {
     rounds[roundIndex] ??= [];
     rounds[roundIndex].push(suggestion);
   }
-  return rounds.flat();
+  return rounds;
 }
 
-/** Stable sort: servings that fit `toGoG` first, and among equals the categories that `existingFoods` lacks. */
+/** Alternates categories, starting with those that `existingFoods` lacks. */
+function sortByVariety(suggestions: Suggestion[], existingFoods: Food[]) {
+  const existingCategories = new Set(existingFoods.map(getProteinCategory));
+  const hasExistingCategory = ({ food }: Suggestion) =>
+    existingCategories.has(getProteinCategory(food));
+  return groupIntoRounds([
+    ...suggestions.filter(suggestion => !hasExistingCategory(suggestion)),
+    ...suggestions.filter(hasExistingCategory),
+  ]).flat();
+}
+
+/** Puts servings that are oversized for `toGoG` last, and sorts both parts by variety. */
 function sortByFit(
   suggestions: Suggestion[],
   toGoG: number,
   existingFoods: Food[],
-): Suggestion[] {
-  const existingCategories = new Set(existingFoods.map(getProteinCategory));
-  const isTooLarge = ({ proteinG }: Suggestion) =>
-    proteinG > toGoG + MAX_EXCESS_G;
-  const repeatsCategory = ({ food }: Suggestion) =>
-    existingCategories.has(getProteinCategory(food));
-  return [...suggestions].sort(
-    (a, b) =>
-      Number(isTooLarge(a)) - Number(isTooLarge(b)) ||
-      Number(repeatsCategory(a)) - Number(repeatsCategory(b)),
+) {
+  const maxProteinG = Math.max(toGoG + MAX_EXCESS_G, SNACK_PROTEIN_G);
+  const fitting = suggestions.filter(({ proteinG }) => proteinG <= maxProteinG);
+  const oversized = suggestions.filter(
+    ({ proteinG }) => proteinG > maxProteinG,
   );
+  return [
+    ...sortByVariety(fitting, existingFoods),
+    ...sortByVariety(oversized, existingFoods),
+  ];
 }
 
 /**
@@ -105,11 +119,14 @@ export function rankSuggestions({
     ...calculatorFoods,
     ...favourites.map(({ food }) => food),
   ];
-  const sortedFavourites = sortByFit(favourites, toGoG, calculatorFoods);
-  const sortedNonFavourites = sortByFit(nonFavourites, toGoG, existingFoods);
+  const commonFoods = groupIntoRounds(
+    omitVariants(nonFavourites, existingFoods),
+  )
+    .slice(0, MAX_FOODS_PER_CATEGORY)
+    .flat();
   return [
-    ...interleaveCategories(sortedFavourites),
-    ...interleaveCategories(omitVariants(sortedNonFavourites, existingFoods)),
+    ...sortByFit(favourites, toGoG, calculatorFoods),
+    ...sortByFit(commonFoods, toGoG, existingFoods),
   ].slice(0, MAX_SUGGESTIONS);
 }
 

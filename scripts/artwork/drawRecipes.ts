@@ -10,7 +10,7 @@ import { createSvgDocument } from './canvas/svg';
 import { dishDrawers } from './dishes';
 
 const OUTPUT_DIRECTORY = inRepo('src/assets/images/recipes');
-const WEBP_QUALITY = 84;
+const WEBP_QUALITY = 88;
 const allImageNames = Object.keys(dishDrawers).sort();
 
 async function writeImage(imageName: string) {

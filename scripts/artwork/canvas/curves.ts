@@ -19,16 +19,6 @@ export const createSpiral =
       progress * turnCount * 360,
     );
 
-type Zigzag = { length: number; amplitude: number; passCount: number };
-
-export const createZigzag =
-  ({ length, amplitude, passCount }: Zigzag): Curve =>
-  progress => {
-    const envelope = 0.6 + 0.4 * Math.sin(progress * Math.PI);
-    const wave = Math.sin(progress * passCount * Math.PI);
-    return [(progress - 0.5) * length, wave * amplitude * envelope];
-  };
-
 const SAMPLE_COUNT = 160;
 const TANGENT_STEP = 0.002;
 

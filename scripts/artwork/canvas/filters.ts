@@ -5,10 +5,11 @@ import { SHADOW_COLOUR } from './lighting';
 import { getRandom } from './random';
 import { createGroup, registerDefinition, type Svg } from './svg';
 
-function applyFilter(primitives: string, marginPercent: number, layer: Svg) {
-  const start = `-${marginPercent}%`;
-  const size = `${100 + 2 * marginPercent}%`;
-  const attributes = `x="${start}" y="${start}" width="${size}" height="${size}" color-interpolation-filters="sRGB"`;
+/** Extends beyond the layer's bounding box so that shadows are not clipped. */
+const FILTER_REGION = 'x="-20%" y="-20%" width="140%" height="140%"';
+
+function applyFilter(primitives: string, layer: Svg) {
+  const attributes = `${FILTER_REGION} color-interpolation-filters="sRGB"`;
   const filterUrl = registerDefinition('filter', attributes, primitives);
   return createGroup(`filter="${filterUrl}"`, layer);
 }
@@ -30,7 +31,6 @@ export const applyRelief = ({ height }: { height: number }, layer: Svg) =>
     <feFlood flood-color="${SHADOW_COLOUR}" flood-opacity="0.36"/>
     <feComposite in2="shadowMask" operator="in" result="shadow"/>
     <feComposite in="bevelled" in2="shadow"/>`,
-    24,
     layer,
   );
 
@@ -45,7 +45,6 @@ export const applyMottling = (
     <feFlood flood-color="${colour}"/>
     <feComposite in2="patches" operator="in"/>
     <feComposite in2="SourceGraphic" operator="atop"/>`,
-    10,
     layer,
   );
 
@@ -75,6 +74,8 @@ export const applyBumpMap = (
       <feDistantLight azimuth="235" elevation="38"/>
     </feSpecularLighting>
     <feComposite in2="diffuse" operator="atop"/>`,
-    10,
     layer,
   );
+
+export const applyBlur = ({ radius }: { radius: number }, layer: Svg) =>
+  applyFilter(`<feGaussianBlur stdDeviation="${radius}"/>`, layer);

@@ -5,7 +5,7 @@ import {
   type Ellipse,
   type Point,
 } from './geometry';
-import { getJitter } from './random';
+import { getJitter, getRandom } from './random';
 import type { PathData } from './svg';
 
 /** `rounding` is the fraction of each side that a corner takes, up to 0.5. */
@@ -77,4 +77,30 @@ export function createRectangle({
     return [x * width + getJitter(jitter), y * height + getJitter(jitter)];
   });
   return createRoundedPolygon(corners, rounding);
+}
+
+const LOBED_VERTEX_COUNT = 120;
+
+type LobedShape = Ellipse & { lobeCount: number; lobeDepth: number };
+
+/** An ellipse with a wavy edge. `lobeDepth` is a fraction of its radius. */
+export function createLobedShape({
+  lobeCount,
+  lobeDepth,
+  ...ellipse
+}: LobedShape) {
+  const phase = getRandom(0, 2 * Math.PI);
+  const vertices = Array.from({ length: LOBED_VERTEX_COUNT }, (_, index) => {
+    const progress = index / LOBED_VERTEX_COUNT;
+    const radians = progress * 2 * Math.PI;
+    // Modulating the wave's phase and amplitude makes the lobes unequal.
+    const modulation = Math.sin(3 * radians + phase);
+    const wave =
+      Math.sin(lobeCount * radians + modulation) * (0.75 + 0.25 * modulation);
+    return mapToEllipse(
+      getPolarPoint(1 + lobeDepth * wave, progress * 360),
+      ellipse,
+    );
+  });
+  return createRoundedPolygon(vertices);
 }

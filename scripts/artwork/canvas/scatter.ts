@@ -52,3 +52,9 @@ export function cycleDrawers(...drawers: Drawer[]): Drawer {
   let callCount = 0;
   return () => drawers[callCount++ % drawers.length]();
 }
+
+/** Returns a drawer that turns each piece at random and displaces it slightly. */
+export const randomisePose =
+  (draw: Drawer): Drawer =>
+  () =>
+    scatterPieces(draw, { rx: 12, count: 1 });

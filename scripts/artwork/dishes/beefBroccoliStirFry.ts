@@ -1,6 +1,6 @@
 import { drawAt, drawCopies, drawRing } from '../canvas/layout';
 import { createBlob } from '../canvas/paths';
-import { packPieces, scatterPieces } from '../canvas/scatter';
+import { packPieces, randomisePose, scatterPieces } from '../canvas/scatter';
 import { drawGarlicClove, drawSpringOnionRing } from '../ingredients/alliums';
 import { drawBeefStrip } from '../ingredients/beef';
 import { drawWhiteRice } from '../ingredients/grains';
@@ -20,13 +20,12 @@ const drawFood = () => [
       patchColour: '#401a08',
     }),
     packPieces(drawBeefStrip, { rx: 168, spacing: 52, scale: 1.05 }),
-    drawRing(() => scatterPieces(drawBroccoliFloret, { rx: 16, count: 1 }), {
+    drawRing(randomisePose(drawBroccoliFloret), {
       count: 6,
       radius: 142,
       scale: 1.05,
     }),
-    packPieces(drawBeefStrip, { rx: 84, spacing: 66, scale: 1.05 }),
-    drawAt({ x: -5, y: -5, angle: 30 }, drawBroccoliFloret),
+    packPieces(drawBeefStrip, { rx: 66, spacing: 54, scale: 1.1 }),
     packPieces(drawSpringOnionRing, { rx: 175, spacing: 66, scale: 1.1 }),
     scatterPieces(drawSesameSeed, { rx: 175, count: 150 }),
   ]),

@@ -71,9 +71,9 @@ export const drawBlackBeanEggTacos = () => [
   drawNapkin({ corner: 'topLeft', stripeColour: '#1f8a94' }),
   drawPlate('#2b9aa2'),
   drawCopies(drawTaco, [
-    { x: -42, y: -138, angle: -18, scale: 1.08 },
-    { x: -14, y: 4, angle: -14, scale: 1.16 },
-    { x: 36, y: 148, angle: -18, scale: 1.08 },
+    { x: -42, y: -146, angle: -18, scale: 1.08 },
+    { x: -14, y: -4, angle: -14, scale: 1.16 },
+    { x: 26, y: 136, angle: -18, scale: 1.04 },
   ]),
   drawCopies(drawLimeWedge, [
     { x: 200, y: -92, angle: -115, scale: 1.2 },
@@ -85,9 +85,9 @@ export const drawBlackBeanEggTacos = () => [
     scatterPieces(drawSpringOnionRing, { rx: 40, count: 7, scale: 0.8 }),
   ]),
   packPieces(drawCorianderLeaf, {
-    x: -375,
-    y: 225,
-    rx: 56,
+    x: -372,
+    y: 210,
+    rx: 48,
     spacing: 60,
     scale: 1.1,
   }),

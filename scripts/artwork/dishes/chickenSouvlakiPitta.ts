@@ -15,7 +15,7 @@ import { drawNapkin } from '../tableware/napkin';
 import { drawTable } from '../tableware/table';
 
 const drawChickenSkewer = () =>
-  drawSkewer(drawSouvlakiChicken, { length: 420, pieceCount: 6 });
+  drawSkewer(drawSouvlakiChicken, { length: 410, pieceCount: 5 });
 
 const drawToppedPitta = () => [
   drawPitta(),
@@ -27,7 +27,7 @@ const drawToppedPitta = () => [
       to: { y: 92 },
     }),
   ),
-  [-84, 84].map(x =>
+  [-90, 90].map(x =>
     drawRow(cycleDrawers(drawCucumberSlice, drawTomatoHalf), {
       count: 5,
       from: { x, y: -98 },
@@ -36,8 +36,8 @@ const drawToppedPitta = () => [
   ),
   packPieces(drawRedOnionSlice, { rx: 86, ry: 140, spacing: 84, scale: 0.9 }),
   drawCopies(drawChickenSkewer, [
-    { x: -34, y: 8, angle: 91, scale: 0.95 },
-    { x: 35, y: -4, angle: 88, scale: 0.95 },
+    { x: -40, y: 10, angle: 91, scale: 1.05 },
+    { x: 41, y: -8, angle: 89, scale: 1.05 },
   ]),
 ];
 
@@ -49,7 +49,7 @@ export const drawChickenSouvlakiPitta = () => [
     { x: -146, y: -16, angle: 12 },
     { x: 146, y: 18, angle: 15 },
   ]),
-  drawRamekin({ x: -408, y: -190 }, drawHerbYogurt()),
+  drawRamekin({ x: -408, y: -190, scale: 0.85 }, drawHerbYogurt()),
   drawCopies(drawLemonWedge, [
     { x: -405, y: 170, angle: 50, scale: 1.2 },
     { x: 402, y: -225, angle: -30, scale: 1.2 },

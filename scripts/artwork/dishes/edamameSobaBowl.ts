@@ -1,6 +1,6 @@
 import { applyRelief } from '../canvas/filters';
 import { drawAt, drawCopies, drawRow } from '../canvas/layout';
-import { createCircle } from '../canvas/paths';
+import { createCircle, createEllipse } from '../canvas/paths';
 import { packPieces, scatterPieces } from '../canvas/scatter';
 import { fillPath } from '../canvas/svg';
 import { drawSpringOnionRing } from '../ingredients/alliums';
@@ -19,18 +19,18 @@ import { drawChopsticks } from '../tableware/cutlery';
 import { drawNapkin } from '../tableware/napkin';
 import { drawTable } from '../tableware/table';
 
+const EDAMAME_AREA = { x: 126, y: 116, rx: 108, ry: 100 };
+
 const drawSoba = () =>
   drawNoodleNest({
     radius: 190,
     width: 7,
-    colours: ['#bfa07c', '#b08f6a', '#cdb08c'],
+    colours: ['#cca672', '#bd9460', '#dab886'],
     baseColour: '#7c5e40',
   });
 
 const drawFood = () => [
-  drawAt({ scale: 1.5 }, () =>
-    fillPath(createCircle(CONTENTS_RADIUS), '#8f7150'),
-  ),
+  fillPath(createCircle(CONTENTS_RADIUS), '#8f7150'),
   drawCopies(drawSoba, [
     { x: 60, y: 40, scale: 1.15 },
     { x: -76, y: -56, scale: 1.1 },
@@ -56,14 +56,10 @@ const drawFood = () => [
     }),
   ),
   applyRelief({ height: 5 }, [
-    packPieces(drawEdamameBean, {
-      x: 126,
-      y: 116,
-      rx: 108,
-      ry: 100,
-      spacing: 18,
-      scale: 1.15,
-    }),
+    fillPath(createEllipse(EDAMAME_AREA), '#3d7420'),
+    [27, 40].map(spacing =>
+      packPieces(drawEdamameBean, { ...EDAMAME_AREA, spacing, scale: 1.15 }),
+    ),
   ]),
   drawRow(drawCucumberSlice, {
     count: 5,

@@ -1,7 +1,12 @@
 import { applyRelief } from '../canvas/filters';
 import { drawAt, drawCopies, drawRing } from '../canvas/layout';
 import { createCircle } from '../canvas/paths';
-import { cycleDrawers, packPieces, scatterPieces } from '../canvas/scatter';
+import {
+  cycleDrawers,
+  packPieces,
+  randomisePose,
+  scatterPieces,
+} from '../canvas/scatter';
 import { fillPath } from '../canvas/svg';
 import { drawFetaCrumb, drawFetaCube } from '../ingredients/dairy';
 import { drawRocketLeaf } from '../ingredients/leaves';
@@ -15,29 +20,34 @@ import { drawFork } from '../tableware/cutlery';
 import { drawNapkin } from '../tableware/napkin';
 import { drawTable } from '../tableware/table';
 
+const drawToppings = () => [
+  drawRing(
+    randomisePose(
+      cycleDrawers(drawBeetrootWedge, drawFetaCube, drawWalnutHalf),
+    ),
+    { count: 15, radius: 160, scale: 1.15 },
+  ),
+  drawRing(randomisePose(cycleDrawers(drawBeetrootWedge, drawFetaCube)), {
+    count: 6,
+    radius: 74,
+    startAngle: 30,
+    scale: 1.25,
+  }),
+  drawAt({ angle: 20, scale: 1.3 }, drawFetaCube),
+];
+
 const drawFood = () => [
-  drawRing(() => scatterPieces(drawRocketLeaf, { rx: 16, count: 2 }), {
-    count: 20,
-    radius: 200,
+  drawRing(randomisePose(drawRocketLeaf), {
+    count: 48,
+    radius: 202,
     scale: 1.15,
   }),
   applyRelief({ height: 6 }, [
     fillPath(createCircle(204), '#5c4a28'),
     scatterPieces(drawGreenLentil, { rx: 208, count: 1700, scale: 1.1 }),
   ]),
-  packPieces(drawRocketLeaf, { rx: 160, spacing: 115 }),
-  applyRelief({ height: 3 }, [
-    packPieces(
-      cycleDrawers(
-        drawBeetrootWedge,
-        drawFetaCube,
-        drawWalnutHalf,
-        drawBeetrootWedge,
-        drawFetaCube,
-      ),
-      { rx: 180, spacing: 62, scale: 1.15 },
-    ),
-  ]),
+  packPieces(drawRocketLeaf, { rx: 170, spacing: 90 }),
+  applyRelief({ height: 3 }, drawToppings()),
   packPieces(drawFetaCrumb, { rx: 195, spacing: 58 }),
   scatterPieces(drawChoppedHerb, { rx: 195, count: 80 }),
 ];

@@ -1,4 +1,4 @@
-import { createZigzag } from '../canvas/curves';
+import { createSpiral } from '../canvas/curves';
 import { applyRelief } from '../canvas/filters';
 import { drawAt, drawRow } from '../canvas/layout';
 import { createCircle } from '../canvas/paths';
@@ -17,17 +17,19 @@ import { drawTable } from '../tableware/table';
 const PEANUT_BUTTER_COLOUR = '#c4802f';
 
 const drawPeanutButterDrizzle = () =>
-  drawDrizzle(createZigzag({ length: 300, amplitude: 92, passCount: 8 }), {
-    colour: PEANUT_BUTTER_COLOUR,
-    width: 19,
-  });
+  drawDrizzle(
+    createSpiral({ startRadius: 10, endRadius: 100, turnCount: 2.2 }),
+    {
+      colour: PEANUT_BUTTER_COLOUR,
+      width: 30,
+    },
+  );
 
 const drawFood = () => [
-  fillPath(createCircle(CONTENTS_RADIUS), '#ead8b6'),
+  fillPath(createCircle(CONTENTS_RADIUS), '#e6cfa4'),
   scatterPieces(drawOat, { rx: CONTENTS_RADIUS, count: 760, scale: 1.25 }),
-  scatterPieces(drawChiaSeed, { rx: CONTENTS_RADIUS, count: 520 }),
-  scatterPieces(drawChiaSeed, { x: 178, y: -50, rx: 48, ry: 70, count: 1100 }),
-  drawAt({ x: 40, y: 5, angle: -62 }, drawPeanutButterDrizzle),
+  scatterPieces(drawChiaSeed, { rx: CONTENTS_RADIUS, count: 380 }),
+  drawAt({ x: 104, y: -12, angle: 40, scale: 1.2 }, drawPeanutButterDrizzle),
   applyRelief({ height: 4 }, [
     drawRow(drawBananaSlice, {
       count: 4,
@@ -40,9 +42,9 @@ const drawFood = () => [
       to: { x: 6, y: -166, angle: 140 },
     }),
     packPieces(drawPeanut, {
-      x: 112,
-      y: 150,
-      rx: 76,
+      x: 34,
+      y: 172,
+      rx: 120,
       ry: 58,
       spacing: 18,
       scale: 1.4,

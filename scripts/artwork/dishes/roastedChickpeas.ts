@@ -16,12 +16,14 @@ import { drawTable } from '../tableware/table';
 
 const drawFood = () => [
   fillPath(createCircle(CONTENTS_RADIUS), '#7a3c14'),
-  packPieces(drawRoastedChickpea, { rx: 252, spacing: 30, scale: 1.5 }),
+  packPieces(drawRoastedChickpea, { rx: 252, spacing: 28, scale: 1.4 }),
+  // Darkens the lower layer so that the upper chickpeas stand out.
+  fillPath(createCircle(CONTENTS_RADIUS), '#7a3208', { opacity: 0.36 }),
   applyRelief(
     { height: 5 },
-    packPieces(drawRoastedChickpea, { rx: 205, spacing: 46, scale: 1.65 }),
+    packPieces(drawRoastedChickpea, { rx: 228, spacing: 41, scale: 1.55 }),
   ),
-  packPieces(drawPumpkinSeed, { rx: 235, spacing: 58, scale: 1.4 }),
+  packPieces(drawPumpkinSeed, { rx: 235, spacing: 70, scale: 1.4 }),
 ];
 
 export const drawRoastedChickpeas = () => [

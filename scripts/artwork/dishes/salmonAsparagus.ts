@@ -12,8 +12,8 @@ import { drawTable } from '../tableware/table';
 
 const drawFood = () => [
   drawRow(drawAsparagusSpear, {
-    count: 7,
-    from: { x: -58, y: -186, angle: -22, scale: 1 },
+    count: 6,
+    from: { x: -58, y: -188, angle: -22, scale: 1 },
     to: { x: -36, y: -66, scale: 1.3 },
   }),
   drawRow(drawRoastPotato, {

@@ -1,5 +1,10 @@
 import { drawAt, drawRing } from '../canvas/layout';
-import { cycleDrawers, packPieces, scatterPieces } from '../canvas/scatter';
+import {
+  cycleDrawers,
+  packPieces,
+  randomisePose,
+  scatterPieces,
+} from '../canvas/scatter';
 import { drawSpringOnionRing } from '../ingredients/alliums';
 import { drawScrambledEgg } from '../ingredients/eggs';
 import { drawFriedRice, drawFriedRiceGrain } from '../ingredients/grains';
@@ -20,14 +25,13 @@ const drawFood = () => [
     spacing: 37,
   }),
   scatterPieces(drawFriedRiceGrain, { rx: 245, count: 260 }),
-  drawRing(() => scatterPieces(drawPrawn, { rx: 12, count: 1 }), {
-    count: 6,
-    radius: 158,
+  drawRing(randomisePose(drawPrawn), {
+    count: 5,
+    radius: 142,
     startAngle: 15,
-    scale: 1.25,
+    scale: 1.6,
   }),
-  drawAt({ angle: 120, scale: 1.35 }, drawPrawn),
-  packPieces(drawSpringOnionRing, { rx: 225, spacing: 72, scale: 1.1 }),
+  packPieces(drawSpringOnionRing, { rx: 52, spacing: 20, scale: 1.25 }),
 ];
 
 export const drawShrimpFriedRice = () => [

@@ -1,5 +1,10 @@
-import { drawAt, drawCopies } from '../canvas/layout';
-import { cycleDrawers, packPieces, scatterPieces } from '../canvas/scatter';
+import { drawAt, drawCopies, drawRing } from '../canvas/layout';
+import {
+  cycleDrawers,
+  packPieces,
+  randomisePose,
+  scatterPieces,
+} from '../canvas/scatter';
 import { drawSpringOnionRing } from '../ingredients/alliums';
 import { drawToast } from '../ingredients/breads';
 import { drawFetaCrumb, drawFetaCube } from '../ingredients/dairy';
@@ -21,7 +26,14 @@ const UPPER_LAYER_PATH =
 const drawOmelette = () => [
   drawOmeletteLayer(LOWER_LAYER_PATH),
   packPieces(drawWiltedSpinach, { y: 36, rx: 188, ry: 94, spacing: 19 }),
-  packPieces(drawFetaCube, { y: 48, rx: 178, ry: 82, spacing: 40, scale: 0.8 }),
+  packPieces(drawFetaCube, {
+    y: 48,
+    rx: 178,
+    ry: 82,
+    spacing: 62,
+    scale: 0.75,
+  }),
+  packPieces(drawFetaCrumb, { y: 46, rx: 190, ry: 92, spacing: 30 }),
   drawOmeletteLayer(UPPER_LAYER_PATH),
   packPieces(drawWiltedSpinach, { rx: 160, ry: 46, spacing: 66, scale: 0.6 }),
   packPieces(cycleDrawers(drawFetaCrumb, drawSpringOnionRing), {
@@ -38,16 +50,16 @@ export const drawSpinachFetaOmelette = () => [
   drawTable('#a9cfe0'),
   drawNapkin({ corner: 'bottomRight', stripeColour: '#3f7c9c' }),
   drawPlate(PORCELAIN),
-  drawAt({ x: -92, y: -122, angle: -32, scale: 1.08 }, drawToast),
-  packPieces(drawTomatoHalf, {
-    x: 92,
-    y: -162,
-    rx: 74,
-    ry: 54,
-    spacing: 54,
-    scale: 1.15,
-  }),
-  drawAt({ x: 14, y: 54, angle: -18, scale: 1.06 }, drawOmelette),
+  drawAt({ x: 136, y: -56, angle: 22, scale: 1 }, drawToast),
+  drawAt({ x: 96, y: 142 }, () => [
+    drawRing(drawSpinachLeaf, { count: 7, radius: 24 }),
+    drawRing(randomisePose(drawTomatoHalf), {
+      count: 3,
+      radius: 40,
+      scale: 1.2,
+    }),
+  ]),
+  drawAt({ x: -62, y: -20, angle: 108, scale: 1.08 }, drawOmelette),
   drawAt({ x: 352, y: 30, angle: -4 }, drawFork),
   drawAt({ x: 412, y: 30, angle: -2 }, drawKnife),
   drawCopies(drawWholeEgg, [

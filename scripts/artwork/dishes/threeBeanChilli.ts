@@ -2,7 +2,6 @@ import { applyRelief } from '../canvas/filters';
 import { drawAt, drawCopies, drawRow } from '../canvas/layout';
 import { createCircle } from '../canvas/paths';
 import { cycleDrawers, packPieces, scatterPieces } from '../canvas/scatter';
-import { fillPath } from '../canvas/svg';
 import { drawLimeSlice, drawLimeWedge } from '../ingredients/citrus';
 import { drawAvocadoSlice } from '../ingredients/fruit';
 import { drawSweetcornKernel } from '../ingredients/grains';
@@ -22,15 +21,21 @@ import { drawTable } from '../tableware/table';
 
 const drawFood = () => [
   drawSauce(createCircle(CONTENTS_RADIUS), {
-    colour: '#bd3a18',
-    patchColour: '#821e0c',
+    colour: '#d9541e',
+    patchColour: '#ac3010',
   }),
-  packPieces(
-    cycleDrawers(drawKidneyBean, drawBlackBean, drawKidneyBean, drawPintoBean),
-    { rx: 250, spacing: 30, scale: 1.25 },
+  applyRelief(
+    { height: 2 },
+    packPieces(
+      cycleDrawers(
+        drawKidneyBean,
+        drawBlackBean,
+        drawKidneyBean,
+        drawPintoBean,
+      ),
+      { rx: 250, spacing: 34, scale: 1.3 },
+    ),
   ),
-  // A translucent coat of sauce settles the beans into the chilli.
-  fillPath(createCircle(CONTENTS_RADIUS), '#c43a14', { opacity: 0.16 }),
   packPieces(
     cycleDrawers(drawSweetcornKernel, drawSweetcornKernel, drawDicedPepper),
     { rx: 240, spacing: 46, scale: 1.15 },
@@ -42,7 +47,14 @@ const drawFood = () => [
       to: { x: 12, y: -14, angle: 28 },
     }),
   ]),
-  packPieces(drawPumpkinSeed, { x: 10, y: 50, rx: 90, ry: 54, spacing: 30 }),
+  packPieces(drawPumpkinSeed, {
+    x: 0,
+    y: 76,
+    rx: 62,
+    ry: 38,
+    spacing: 17,
+    scale: 1.2,
+  }),
   packPieces(drawCorianderLeaf, {
     x: -62,
     y: 14,

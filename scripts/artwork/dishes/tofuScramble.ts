@@ -1,4 +1,4 @@
-import { applyRelief } from '../canvas/filters';
+import { applyBumpMap, applyRelief } from '../canvas/filters';
 import { drawAt, drawCopies, drawRow } from '../canvas/layout';
 import { packPieces, scatterPieces } from '../canvas/scatter';
 import { drawSpringOnionRing } from '../ingredients/alliums';
@@ -14,14 +14,24 @@ import { drawNapkin } from '../tableware/napkin';
 import { drawTable } from '../tableware/table';
 
 const drawToppedToast = () => [
-  drawAt({ scale: 1.32 }, drawToast),
+  drawAt({ scale: 1.3 }, drawToast),
   applyRelief({ height: 6 }, [
-    packPieces(drawScrambledTofu, { y: 4, rx: 86, ry: 100, spacing: 15 }),
-    packPieces(drawWiltedSpinach, { rx: 76, ry: 90, spacing: 54, scale: 0.9 }),
-    packPieces(drawScrambledTofu, { rx: 66, ry: 80, spacing: 42 }),
-    packPieces(drawDicedPepper, { rx: 80, ry: 94, spacing: 42 }),
+    applyBumpMap({ bumpSize: 8, depth: 1.3 }, [
+      [-46, 44].map(y =>
+        packPieces(drawScrambledTofu, { y, rx: 96, ry: 70, spacing: 14 }),
+      ),
+      packPieces(drawScrambledTofu, {
+        rx: 112,
+        ry: 128,
+        spacing: 20,
+        scale: 0.4,
+      }),
+    ]),
+    packPieces(drawWiltedSpinach, { rx: 84, ry: 104, spacing: 60, scale: 0.9 }),
+    packPieces(drawScrambledTofu, { rx: 70, ry: 90, spacing: 46, scale: 0.8 }),
+    packPieces(drawDicedPepper, { rx: 88, ry: 106, spacing: 46 }),
   ]),
-  packPieces(drawSpringOnionRing, { rx: 76, ry: 90, spacing: 46 }),
+  packPieces(drawSpringOnionRing, { rx: 80, ry: 100, spacing: 60 }),
   scatterPieces(drawBlackPepper, { rx: 86, count: 50 }),
 ];
 
@@ -30,8 +40,8 @@ export const drawTofuScramble = () => [
   drawNapkin({ corner: 'topRight', stripeColour: '#3f8c70' }),
   drawPlate(PORCELAIN),
   drawCopies(drawToppedToast, [
-    { x: -108, y: -58, angle: -14, scale: 0.98 },
-    { x: 118, y: -12, angle: 14, scale: 0.98 },
+    { x: -104, y: -62, angle: -14, scale: 0.98 },
+    { x: 116, y: -22, angle: 14, scale: 0.98 },
   ]),
   drawRow(drawAvocadoSlice, {
     count: 6,

@@ -1,11 +1,16 @@
 import { applyRelief } from '../canvas/filters';
 import { drawAt, drawCopies, drawRing } from '../canvas/layout';
 import { createCircle } from '../canvas/paths';
-import { cycleDrawers, packPieces, scatterPieces } from '../canvas/scatter';
+import {
+  cycleDrawers,
+  packPieces,
+  randomisePose,
+  scatterPieces,
+} from '../canvas/scatter';
 import { fillPath } from '../canvas/svg';
 import { drawRedOnionSlice } from '../ingredients/alliums';
 import { drawLemonWedge } from '../ingredients/citrus';
-import { drawTunaChunk } from '../ingredients/fish';
+import { drawTunaChunk, drawTunaFlake } from '../ingredients/fish';
 import { drawCaper } from '../ingredients/greenVegetables';
 import { drawParsleyLeaf } from '../ingredients/herbs';
 import { drawRocketLeaf } from '../ingredients/leaves';
@@ -18,25 +23,27 @@ import { drawNapkin } from '../tableware/napkin';
 import { drawTable } from '../tableware/table';
 
 const drawFood = () => [
-  fillPath(createCircle(CONTENTS_RADIUS), '#b9c98a'),
-  packPieces(drawRocketLeaf, { rx: 245, spacing: 34, scale: 1.3 }),
+  fillPath(createCircle(CONTENTS_RADIUS), '#2c5a24'),
+  packPieces(drawRocketLeaf, { rx: 250, spacing: 36, scale: 1.3 }),
   applyRelief(
     { height: 4 },
-    packPieces(drawWhiteBean, { rx: 196, spacing: 27, scale: 1.3 }),
+    packPieces(drawWhiteBean, { rx: 226, spacing: 36, scale: 1.25 }),
   ),
-  drawRing(drawTomatoHalf, {
+  packPieces(drawRocketLeaf, { rx: 190, spacing: 130, scale: 1.1 }),
+  packPieces(drawTunaFlake, { rx: 210, spacing: 95, scale: 0.7 }),
+  drawRing(randomisePose(drawTomatoHalf), {
     count: 7,
-    radius: 178,
+    radius: 184,
     startAngle: 10,
     scale: 1.15,
   }),
-  packPieces(drawRedOnionSlice, { rx: 185, spacing: 105, scale: 1.1 }),
-  packPieces(drawTunaChunk, { rx: 122, spacing: 76, scale: 1.25 }),
-  packPieces(drawCaper, { rx: 200, spacing: 74 }),
-  packPieces(drawParsleyLeaf, { rx: 150, spacing: 125, scale: 0.85 }),
+  packPieces(drawRedOnionSlice, { rx: 190, spacing: 92, scale: 1.1 }),
+  packPieces(drawTunaChunk, { rx: 92, spacing: 58, scale: 1.4 }),
+  packPieces(drawCaper, { rx: 200, spacing: 84 }),
+  packPieces(drawParsleyLeaf, { rx: 150, spacing: 145, scale: 0.85 }),
   scatterPieces(cycleDrawers(drawChoppedHerb, drawBlackPepper), {
     rx: 200,
-    count: 150,
+    count: 110,
   }),
 ];
 

@@ -10,7 +10,7 @@ import { drawPeanut } from '../ingredients/nutsAndSeeds';
 import { drawChilliRing, drawWholeChilli } from '../ingredients/peppers';
 import { drawTurkeyMince } from '../ingredients/poultry';
 import { drawCarrotMatchstick } from '../ingredients/rootVegetables';
-import { drawPlate, drawRamekin, PORCELAIN } from '../tableware/crockery';
+import { drawPlate, drawRamekin } from '../tableware/crockery';
 import { drawNapkin } from '../tableware/napkin';
 import { drawTable } from '../tableware/table';
 
@@ -19,7 +19,7 @@ const drawFilledCup = () => [
   applyRelief({ height: 4 }, [
     applyBumpMap(
       { bumpSize: 9, depth: 1.6, gloss: 0.6 },
-      packPieces(drawTurkeyMince, { rx: 70, ry: 52, spacing: 9 }),
+      packPieces(drawTurkeyMince, { rx: 80, ry: 60, spacing: 8, scale: 0.85 }),
     ),
   ]),
   packPieces(drawCarrotMatchstick, {
@@ -40,7 +40,7 @@ const drawFilledCup = () => [
 export const drawTurkeyLettuceCups = () => [
   drawTable('#f6cf8a'),
   drawNapkin({ corner: 'topRight', stripeColour: '#c8502c' }),
-  drawPlate(PORCELAIN),
+  drawPlate('#4a3f4c'),
   drawRing(drawFilledCup, {
     count: 4,
     radius: 152,

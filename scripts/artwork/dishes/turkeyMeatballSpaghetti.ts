@@ -1,9 +1,9 @@
 import { applyRelief } from '../canvas/filters';
 import { drawAt, drawRing } from '../canvas/layout';
-import { createBlob } from '../canvas/paths';
-import { packPieces, scatterPieces } from '../canvas/scatter';
-import { drawParmesanShred } from '../ingredients/dairy';
-import { drawBasilSprig } from '../ingredients/leaves';
+import { createLobedShape } from '../canvas/paths';
+import { packPieces, randomisePose, scatterPieces } from '../canvas/scatter';
+import { drawGratedParmesan } from '../ingredients/dairy';
+import { drawBasilLeaf, drawBasilSprig } from '../ingredients/leaves';
 import { drawNoodleNest } from '../ingredients/noodles';
 import { drawMeatball } from '../ingredients/poultry';
 import { drawDip, drawSauce } from '../ingredients/sauces';
@@ -22,19 +22,26 @@ const drawFood = () => [
     baseColour: '#cf9440',
   }),
   applyRelief({ height: 3 }, [
-    drawSauce(createBlob({ rx: 158, roughness: 0.16, vertexCount: 26 }), {
-      colour: '#d8381a',
-      patchColour: '#a81e0e',
+    drawSauce(createLobedShape({ rx: 160, lobeCount: 11, lobeDepth: 0.06 }), {
+      colour: '#de4a1e',
+      patchColour: '#ac240e',
     }),
     packPieces(drawDicedTomato, { rx: 155, spacing: 44, scale: 0.85 }),
   ]),
-  drawRing(() => scatterPieces(drawMeatball, { rx: 10, count: 1 }), {
+  drawRing(randomisePose(drawMeatball), {
     count: 5,
-    radius: 94,
+    radius: 104,
     startAngle: -70,
-    scale: 1.08,
+    scale: 1.16,
   }),
-  scatterPieces(drawParmesanShred, { rx: 130, count: 90 }),
+  scatterPieces(drawGratedParmesan, { rx: 150, count: 170, scale: 0.8 }),
+  scatterPieces(drawGratedParmesan, { rx: 62, count: 330 }),
+  drawRing(randomisePose(drawBasilLeaf), {
+    count: 3,
+    radius: 195,
+    startAngle: 20,
+    scale: 0.75,
+  }),
   scatterPieces(drawBlackPepper, { rx: 220, count: 90 }),
   drawAt({ x: -4, y: 4, angle: -35, scale: 1.05 }, drawBasilSprig),
 ];
@@ -47,7 +54,7 @@ export const drawTurkeyMeatballSpaghetti = () => [
   drawAt({ x: 364, y: 85, angle: 6 }, drawFork),
   drawRamekin({ x: 378, y: -215 }, [
     drawDip('#ecd698'),
-    scatterPieces(drawParmesanShred, { rx: 50, count: 240 }),
+    scatterPieces(drawGratedParmesan, { rx: 50, count: 700 }),
   ]),
   drawAt({ x: -385, y: 228, angle: -40 }, drawBasilSprig),
 ];

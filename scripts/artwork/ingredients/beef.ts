@@ -23,10 +23,10 @@ export function drawBeefStrip() {
       width: 1.8,
       opacity: 0.35,
     });
-  return applyRelief({ height: 3 }, [
+  return applyRelief({ height: 4.5 }, [
     applyBumpMap({ bumpSize: 18, depth: 3.5, gloss: 0.9 }, [
       drawDome(path, {
-        colour: pickRandom(['#8c4522', '#9c5229', '#7d3a1c']),
+        colour: pickRandom(['#9c5428', '#ae6634', '#8a4420']),
         markings: [
           drawRow(drawFibre, { count: 9, from: { x: -54 }, to: { x: 44 } }),
           strokePath(path, { colour: '#451a0a', width: 9, opacity: 0.5 }),

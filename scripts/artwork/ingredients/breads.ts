@@ -27,7 +27,10 @@ export function drawToast() {
         markings: scatterPieces(drawCrumb, { rx: 125, count: 420 }),
       }),
     ]),
-    strokePath(TOAST_PATH, { colour: '#935424', width: 8 }),
+    applyMottling(
+      { colour: '#74401a', patchSize: 9 },
+      strokePath(TOAST_PATH, { colour: '#a8662c', width: 7 }),
+    ),
   ]);
 }
 

@@ -1,11 +1,10 @@
 import { createSpiral, createStrokeOutline } from '../canvas/curves';
-import { applyRelief } from '../canvas/filters';
 import type { Ellipse } from '../canvas/geometry';
 import { offsetFromLight } from '../canvas/lighting';
-import { createBlob, createRectangle } from '../canvas/paths';
-import { getJitter, getRandom, pickRandom } from '../canvas/random';
+import { createBlob, createEllipse, createRectangle } from '../canvas/paths';
+import { getRandom, pickRandom } from '../canvas/random';
 import { packPieces, scatterPieces } from '../canvas/scatter';
-import { drawSlab, drawStrand } from '../canvas/solids';
+import { drawSlab } from '../canvas/solids';
 import { fillPath } from '../canvas/svg';
 import { drawChoppedHerb } from './seasonings';
 
@@ -39,12 +38,13 @@ export const drawHerbYogurt = () => [
   scatterPieces(drawChoppedHerb, { rx: 46, count: 46, scale: 0.65 }),
 ];
 
+const FETA_COLOURS = { colour: '#fffdf5', sideColour: '#e4dac0' };
+
 export const drawFetaCube = () =>
   drawSlab(
     createRectangle({ width: 30, height: 27, rounding: 0.16, jitter: 4.5 }),
     {
-      colour: '#fffdf5',
-      sideColour: '#e4dac0',
+      ...FETA_COLOURS,
       height: 5,
       markings: scatterPieces(
         () => fillPath(createBlob({ rx: 2.2, ry: 1.2 }), '#e9e0c8'),
@@ -55,8 +55,8 @@ export const drawFetaCube = () =>
 
 export const drawFetaCrumb = () =>
   drawSlab(
-    createBlob({ rx: getRandom(4, 9), roughness: 0.35, vertexCount: 7 }),
-    { colour: '#fffdf5', sideColour: '#e4dac0', height: 2 },
+    createBlob({ rx: getRandom(4, 9), roughness: 0.38, vertexCount: 13 }),
+    { ...FETA_COLOURS, height: 2 },
   );
 
 function drawCheeseCurd() {
@@ -67,14 +67,13 @@ function drawCheeseCurd() {
   ];
 }
 
-export const drawCottageCheese = (area: Ellipse) =>
-  applyRelief({ height: 3 }, [
-    fillPath(createBlob(area), '#f3ecd8'),
-    packPieces(drawCheeseCurd, { ...area, spacing: 7, scale: 0.8 }),
-  ]);
+export const drawCottageCheese = (area: Ellipse) => [
+  fillPath(createEllipse(area), '#f8f3e4'),
+  packPieces(drawCheeseCurd, { ...area, spacing: 6, scale: 0.6 }),
+];
 
-export const drawParmesanShred = () =>
-  drawStrand(`M-6 0q6 ${getJitter(4)} ${getRandom(7, 15)} 0`, {
-    colour: pickRandom(['#fff5d2', '#f8e9b8']),
-    width: 3,
-  });
+export const drawGratedParmesan = () =>
+  fillPath(
+    createRectangle({ width: getRandom(2, 5), rounding: 0, jitter: 1.2 }),
+    pickRandom(['#fff7da', '#f8e9b8']),
+  );

@@ -1,12 +1,12 @@
 import { applyBumpMap, applyMottling, applyRelief } from '../canvas/filters';
-import { createLinearGradient, drawSoftSpot } from '../canvas/gradients';
-import { drawAt, drawRow } from '../canvas/layout';
-import { WHITE } from '../canvas/lighting';
-import { createRoundedPolygon } from '../canvas/paths';
-import { getJitter, getRandom } from '../canvas/random';
-import { scatterPieces } from '../canvas/scatter';
+import { createLinearGradient } from '../canvas/gradients';
+import { drawRow } from '../canvas/layout';
+import { offsetFromLight, WHITE } from '../canvas/lighting';
+import { createBlob } from '../canvas/paths';
+import { getJitter, getRandom, pickRandom } from '../canvas/random';
+import { cycleDrawers, scatterPieces } from '../canvas/scatter';
 import { drawSlab } from '../canvas/solids';
-import { fillPath, strokePath } from '../canvas/svg';
+import { strokePath } from '../canvas/svg';
 import { drawBlackPepper, drawChoppedHerb, drawPaprika } from './seasonings';
 
 const SALMON_PATH =
@@ -38,67 +38,81 @@ export function drawSalmonFillet() {
   ]);
 }
 
-type FlakedFish = {
-  colours: string[];
-  sideColour: string;
-  flakeLengths: number[];
-};
+const COD_PATH =
+  'M-48 -26Q-40 -37 -28 -33Q-18 -38 -8 -32Q4 -35 12 -28Q26 -29 34 -20Q52 -12 52 2Q50 16 34 22Q26 31 12 29Q2 36 -10 32Q-22 38 -30 33Q-44 36 -49 26Q-40 0 -48 -26Z';
 
-const FLAKE_SPACING = 15;
-
-/** A piece of cooked fish, as overlapping curved flakes. */
-const drawFlakedFish = ({ colours, sideColour, flakeLengths }: FlakedFish) =>
-  applyRelief(
-    { height: 3 },
-    flakeLengths.map((length, index) => {
-      const x = (flakeLengths.length / 2 - index) * FLAKE_SPACING;
-      const top = -length / 2 + getJitter(3);
-      const bottom = length / 2 + getJitter(3);
-      const path = createRoundedPolygon(
-        [
-          [x - 24, top],
-          [x, top],
-          [x + 12, getJitter(7)],
-          [x, bottom],
-          [x - 24, bottom],
-          [x - 22, 0],
-        ],
-        0.34,
-      );
-      return [
-        drawAt({ x: 2.2, y: 1 }, () => fillPath(path, sideColour)),
-        fillPath(path, createLinearGradient(colours, 'horizontal')),
-      ];
+export function drawCodChunk() {
+  const drawFlakeEdge = () => {
+    const path = `M${getJitter(4)} ${getRandom(-40, -28)}Q14 -10 14 ${getJitter(5)}T${getJitter(4)} ${getRandom(28, 40)}`;
+    return [
+      offsetFromLight(
+        1.2,
+        strokePath(path, { colour: '#cfa468', width: 2.6, opacity: 0.65 }),
+      ),
+      strokePath(path, { colour: WHITE, width: 1.6 }),
+    ];
+  };
+  return applyRelief({ height: 3 }, [
+    applyMottling({ colour: '#f3c880', patchSize: 22 }, [
+      drawSlab(COD_PATH, {
+        colour: '#fffdf6',
+        sideColour: '#efdfc2',
+        height: 7,
+        markings: drawRow(drawFlakeEdge, {
+          count: 5,
+          from: { x: -38 },
+          to: { x: 24 },
+        }),
+      }),
+    ]),
+    scatterPieces(cycleDrawers(drawPaprika, drawBlackPepper), {
+      rx: 38,
+      ry: 26,
+      count: 18,
+      scale: 0.45,
     }),
-  );
+    scatterPieces(drawChoppedHerb, { rx: 28, count: 3, scale: 0.7 }),
+  ]);
+}
 
-export const drawCodChunk = () => [
-  drawFlakedFish({
-    colours: ['#f6ead2', '#fbf4e4', WHITE],
-    sideColour: '#e0c8a0',
-    flakeLengths: [58, 68, 72, 72, 66],
-  }),
-  drawSoftSpot({
-    x: getJitter(14),
-    rx: 32,
-    ry: 22,
-    colour: '#eaa040',
-    opacity: 0.3,
-  }),
-  scatterPieces(drawPaprika, { rx: 32, ry: 26, count: 22, scale: 0.5 }),
-  scatterPieces(drawChoppedHerb, { rx: 28, count: 6, scale: 0.7 }),
-];
+/** An angular shard with fibres along its length. */
+export function drawTunaFlake() {
+  const drawFibre = () =>
+    strokePath(
+      `M${getRandom(-36, -10)} 0l${getRandom(30, 56)} ${getJitter(2)}`,
+      {
+        colour: pickRandom(['#b98462', '#fbe6d0']),
+        width: 1.1,
+        opacity: 0.6,
+      },
+    );
+  return drawSlab(
+    createBlob({
+      rx: getRandom(24, 36),
+      ry: 15,
+      roughness: 0.24,
+      vertexCount: 19,
+    }),
+    {
+      colour: pickRandom(['#eab898', '#e2a888', '#f1c8aa']),
+      sideColour: '#b98260',
+      height: 4,
+      markings: drawRow(drawFibre, {
+        count: 8,
+        from: { y: -13 },
+        to: { y: 13 },
+      }),
+    },
+  );
+}
 
 export const drawTunaChunk = () =>
-  applyBumpMap({ bumpSize: 7, depth: 1.3 }, [
-    drawFlakedFish({
-      colours: ['#d9a088', '#e2b098', '#f0cdb6'],
-      sideColour: '#b47a62',
-      flakeLengths: [
-        getRandom(24, 40),
-        getRandom(44, 58),
-        getRandom(44, 58),
-        getRandom(30, 46),
-      ],
-    }),
+  applyRelief({ height: 4 }, [
+    applyBumpMap({ bumpSize: 8, depth: 1.2 }, [
+      drawRow(drawTunaFlake, {
+        count: 3,
+        from: { x: 7, y: 14, angle: 16 },
+        to: { x: -7, y: -14, angle: -12 },
+      }),
+    ]),
   ]);

@@ -20,31 +20,37 @@ const drawGrain = (path: PathData, colours: string[]) => [
 
 const RICE_PATH = createEllipse({ rx: 10, ry: 3.2 });
 
-const drawGrainHeap = (
+type GrainHeap = Ellipse & {
+  baseColour: string;
+  /** In square pixels. A smaller value gives a denser heap. */
+  areaPerGrain: number;
+};
+
+function drawGrainHeap(
   drawSingleGrain: Drawer,
-  area: Ellipse,
-  { baseColour, areaPerGrain }: { baseColour: string; areaPerGrain: number },
-) => {
+  { baseColour, areaPerGrain, ...area }: GrainHeap,
+) {
   const { rx, ry = rx } = area;
   const count = Math.round((Math.PI * rx * ry) / areaPerGrain);
   return applyRelief({ height: 7 }, [
     fillPath(createEllipse(area), baseColour),
     scatterPieces(drawSingleGrain, { ...area, rx: rx + 3, ry: ry + 3, count }),
   ]);
-};
+}
 
 export const drawWhiteRice = (area: Ellipse) =>
-  drawGrainHeap(
-    () => drawGrain(RICE_PATH, [WHITE, '#fffdf6', '#f8f3e6']),
-    area,
-    { baseColour: '#ebe3d0', areaPerGrain: 46 },
-  );
+  drawGrainHeap(() => drawGrain(RICE_PATH, [WHITE, '#fffdf6', '#f8f3e6']), {
+    ...area,
+    baseColour: '#ebe3d0',
+    areaPerGrain: 46,
+  });
 
 export const drawFriedRiceGrain = () =>
   drawGrain(RICE_PATH, ['#f6deaa', '#edc988', '#fbebc4', '#e2b670']);
 
 export const drawFriedRice = (area: Ellipse) =>
-  drawGrainHeap(drawFriedRiceGrain, area, {
+  drawGrainHeap(drawFriedRiceGrain, {
+    ...area,
     baseColour: '#d5a862',
     areaPerGrain: 46,
   });
@@ -59,8 +65,7 @@ export const drawQuinoa = (area: Ellipse) =>
         '#f3e0b0',
         '#d9b478',
       ]),
-    area,
-    { baseColour: '#dcc18a', areaPerGrain: 22 },
+    { ...area, baseColour: '#dcc18a', areaPerGrain: 22 },
   );
 
 const drawOatFlake = (colours: string[]) => [

@@ -6,7 +6,7 @@ import {
 } from '../canvas/gradients';
 import { drawAt, drawCopies, drawRow } from '../canvas/layout';
 import { offsetFromLight } from '../canvas/lighting';
-import { createBlob, createCircle } from '../canvas/paths';
+import { createBlob, createCircle, createLobedShape } from '../canvas/paths';
 import { getJitter, getRandom, pickRandom } from '../canvas/random';
 import { scatterPieces } from '../canvas/scatter';
 import { drawDome, drawSlab } from '../canvas/solids';
@@ -112,7 +112,12 @@ export function drawLettuceCup() {
     applyRelief({ height: 3 }, [
       applyBumpMap({ bumpSize: 30, depth: 5, gloss: 0.2 }, [
         drawDome(
-          createBlob({ rx, ry: rx * 0.82, roughness: 0.085, vertexCount: 34 }),
+          createLobedShape({
+            rx,
+            ry: rx * 0.82,
+            lobeCount: 11,
+            lobeDepth: 0.04,
+          }),
           {
             colour: createRadialGradient(colours, { x: 0.4, radius: 0.6 }),
             markings: [
@@ -128,7 +133,7 @@ export function drawLettuceCup() {
       ]),
     ]);
   return [
-    drawLayer(128, ['#5c9c30', '#62a834', '#7cc242']),
+    drawLayer(128, ['#4c8c28', '#58a02e', '#8cd04a']),
     drawLayer(110, ['#e9f3b4', '#cfe88a', '#94cf50']),
   ];
 }

@@ -30,7 +30,7 @@ const drawLeaf = (path: PathData, { colours, length, veinSpread }: Leaf) => [
 const MINT_PATH =
   'M0 0L3 -10 6 -9 10 -16 14 -14 19 -18 23 -15 29 -17 32 -13 38 -13 40 -9 46 -7 52 0 46 7 40 9 38 13 32 13 29 17 23 15 19 18 14 14 10 16 6 9 3 10Z';
 
-export const drawMintLeaf = () =>
+const drawMintLeaf = () =>
   drawLeaf(MINT_PATH, {
     colours: ['#46a548', '#55b150'],
     length: 50,

@@ -3,6 +3,7 @@ import { getPolarPoint } from '../canvas/geometry';
 import { drawAt, repeatDrawing } from '../canvas/layout';
 import { createArc, createCircle } from '../canvas/paths';
 import { getJitter, getRandom, pickRandom } from '../canvas/random';
+import { scatterPieces } from '../canvas/scatter';
 import { drawStrand } from '../canvas/solids';
 import { fillPath } from '../canvas/svg';
 
@@ -21,13 +22,14 @@ function drawNoodleBundle(radius: number, { colours, width }: NoodleStyle) {
   });
 }
 
-const BUNDLE_COUNT = 85;
+const CENTRE_BUNDLE_COUNT = 26;
+const OUTER_BUNDLE_COUNT = 70;
 
 type NoodleNest = NoodleStyle & { radius: number; baseColour: string };
 
 export function drawNoodleNest({ radius, baseColour, ...style }: NoodleNest) {
   // Each bundle is offset so that the nest's radius contains its whole curve.
-  const bundles = repeatDrawing(BUNDLE_COUNT, () => {
+  const outerBundles = repeatDrawing(OUTER_BUNDLE_COUNT, () => {
     const bundleRadius = radius * getRandom(0.22, 0.72);
     const maxOffset = radius - bundleRadius - 3 * style.width;
     const direction = getRandom(0, 360);
@@ -41,6 +43,10 @@ export function drawNoodleNest({ radius, baseColour, ...style }: NoodleNest) {
   });
   return applyRelief({ height: 6 }, [
     fillPath(createCircle(radius * 0.85), baseColour),
-    bundles,
+    scatterPieces(() => drawNoodleBundle(radius * getRandom(0.1, 0.3), style), {
+      rx: radius * 0.35,
+      count: CENTRE_BUNDLE_COUNT,
+    }),
+    outerBundles,
   ]);
 }

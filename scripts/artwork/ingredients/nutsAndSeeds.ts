@@ -43,7 +43,7 @@ const SEED_PATH = 'M-11 0C-11 -9 5 -8 13 0C5 8 -11 9 -11 0Z';
 
 export const drawPumpkinSeed = () => [
   drawDome(SEED_PATH, {
-    colour: pickRandom(['#66803a', '#7b9142', '#587434']),
+    colour: pickRandom(['#788c3a', '#8e9e46', '#687e34']),
   }),
   strokePath(SEED_PATH, { colour: '#b9c47a', width: 0.9, opacity: 0.7 }),
 ];

@@ -9,7 +9,7 @@ import {
 } from '../canvas/paths';
 import { drawDome, drawSlab, drawStrand } from '../canvas/solids';
 import { fillPath, strokePath } from '../canvas/svg';
-import { drawDicedPiece } from './cuts';
+import { drawDicedPiece } from './dicedPiece';
 
 const PEPPER_COLOURS = { colour: '#e02a1c', sideColour: '#a01410' };
 

@@ -11,12 +11,12 @@ import { getJitter, getRandom, pickRandom } from '../canvas/random';
 import { scatterPieces } from '../canvas/scatter';
 import { drawDome } from '../canvas/solids';
 import { clipToPath, fillPath } from '../canvas/svg';
-import { drawGrillMarks } from './cuts';
+import { drawGrillMarks } from './grillMarks';
 import { drawChoppedHerb } from './seasonings';
 
 const SLICE_WIDTH = 47;
 /** Half the length of each slice, from the thin end of the breast. */
-const SLICE_HALF_LENGTHS = [40, 60, 74, 84, 88, 84, 68];
+const SLICE_HALF_LENGTHS = [44, 64, 78, 87, 88, 78, 54];
 
 function drawChickenSlice(halfLength: number) {
   const path = createRoundedPolygon(
@@ -26,12 +26,12 @@ function drawChickenSlice(halfLength: number) {
       [32, 0],
       [14, halfLength],
       [-30, halfLength],
-      [-22, 0],
+      [-36, 0],
     ],
     0.38,
   );
   return applyRelief({ height: 3 }, [
-    drawAt({ x: 15, y: 2 }, () => fillPath(path, '#fbf0da')),
+    drawAt({ x: 12, y: 2 }, () => fillPath(path, '#fbf0da')),
     applyBumpMap({ bumpSize: 12, depth: 2, gloss: 0.6 }, [
       applyMottling(
         { colour: '#b05c1a', patchSize: 18 },
@@ -72,7 +72,7 @@ const drawGrilledChicken = ({ colour, charColour }: Marinade) =>
   ]);
 
 export const drawSouvlakiChicken = () => [
-  drawGrilledChicken({ colour: '#eeb662', charColour: '#a85618' }),
+  drawGrilledChicken({ colour: '#eaa94c', charColour: '#a04a12' }),
   scatterPieces(drawChoppedHerb, { rx: 25, count: 8, scale: 0.6 }),
 ];
 
@@ -82,9 +82,9 @@ export const drawTikkaChicken = () =>
 export const drawMeatball = () =>
   applyRelief({ height: 6 }, [
     applyBumpMap({ bumpSize: 10, depth: 3, gloss: 0.6 }, [
-      applyMottling({ colour: '#62290e', patchSize: 14 }, [
+      applyMottling({ colour: '#55220a', patchSize: 14 }, [
         drawDome(createBlob({ rx: 44, roughness: 0.05, vertexCount: 16 }), {
-          colour: '#ad6833',
+          colour: '#9a5524',
           markings: drawSoftSpot({
             x: 22,
             rx: 34,
@@ -94,10 +94,18 @@ export const drawMeatball = () =>
         }),
       ]),
     ]),
-    drawHighlight({ radius: 42, opacity: 0.3 }),
+    drawHighlight({ radius: 42, opacity: 0.16 }),
   ]);
 
 export const drawTurkeyMince = () =>
-  drawDome(createBlob({ rx: getRandom(8, 13), ry: 9, roughness: 0.34 }), {
-    colour: pickRandom(['#c58748', '#b06e34', '#d69f60', '#975628']),
-  });
+  drawDome(
+    createBlob({
+      rx: getRandom(8, 13),
+      ry: 9,
+      roughness: 0.36,
+      vertexCount: 14,
+    }),
+    {
+      colour: pickRandom(['#c58748', '#b06e34', '#d69f60', '#975628']),
+    },
+  );

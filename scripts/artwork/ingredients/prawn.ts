@@ -36,7 +36,7 @@ const drawSegment = () => [
     y: -8,
     rx: 24,
     ry: 11,
-    colour: '#ee4f28',
+    colour: '#e23e18',
     opacity: 0.9,
   }),
   strokePath('M10 0Q32 7 56 0', {
@@ -48,10 +48,10 @@ const drawSegment = () => [
 
 export function drawPrawn() {
   const path = createStrokeOutline(BODY_CURVE, getBodyWidth);
-  return applyRelief({ height: 2.5 }, [
+  return applyRelief({ height: 3.5 }, [
     drawTail(),
     drawDome(path, {
-      colour: '#fb9a6e',
+      colour: '#f97c48',
       markings: [
         drawSoftSpot({ rx: 40, colour: '#fff2e6' }),
         drawCopies(

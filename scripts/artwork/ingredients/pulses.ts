@@ -9,7 +9,7 @@ import { fillPath, strokePath, type Svg } from '../canvas/svg';
 import { drawPaprika } from './seasonings';
 
 const BEAN_PATH =
-  'M-18 0C-18 -13 -6 -10 0 -8C6 -10 18 -13 18 0C18 14 -18 14 -18 0Z';
+  'M-18 -1C-18 -14 -7 -7.5 0 -7.5C7 -7.5 18 -14 18 -1C18 14 -18 14 -18 -1Z';
 
 const drawBean = (colours: string[], markings?: Svg) => [
   drawDome(BEAN_PATH, { colour: pickRandom(colours), markings }),
@@ -56,9 +56,9 @@ export const drawChickpea = () => drawChickpeaBody(['#f6d58c', '#e5b060']);
 
 export const drawRoastedChickpea = () => [
   drawChickpeaBody([
-    pickRandom(['#f5c66a', '#eeb250']),
-    pickRandom(['#e29a3c', '#d9862e']),
-    '#b55c1c',
+    pickRandom(['#fbd882', '#f6c662']),
+    pickRandom(['#f0b64e', '#e6a03a']),
+    '#c06c1e',
   ]),
   drawSoftSpot({
     x: getJitter(6),
@@ -72,7 +72,7 @@ export const drawRoastedChickpea = () => [
 
 export const drawGreenLentil = () =>
   drawDome(createEllipse({ rx: 8, ry: 7 }), {
-    colour: pickRandom(['#8a7440', '#9c8248', '#75683a', '#ab8f54', '#7c6034']),
+    colour: pickRandom(['#a08446', '#b39352', '#86783c', '#c4a462', '#94703a']),
   });
 
 export const drawRedLentil = () =>

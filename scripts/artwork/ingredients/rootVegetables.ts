@@ -6,7 +6,7 @@ import { getRandom, pickRandom } from '../canvas/random';
 import { scatterPieces } from '../canvas/scatter';
 import { drawSlab } from '../canvas/solids';
 import { strokePath } from '../canvas/svg';
-import { drawDicedPiece } from './cuts';
+import { drawDicedPiece } from './dicedPiece';
 import { drawBlackPepper, drawChoppedHerb } from './seasonings';
 
 const CARROT_COLOURS = { colour: '#f8902a', sideColour: '#d06212' };

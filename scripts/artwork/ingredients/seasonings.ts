@@ -24,11 +24,6 @@ export const drawChoppedHerb = () =>
     pickRandom(['#2f7a2c', '#46933a', '#2a6226']),
   );
 
-export const drawPeppercorn = () =>
-  drawDome(createBlob({ rx: 5 }), {
-    colour: pickRandom(['#33261d', '#4d3929', '#261d17']),
-  });
-
 /** Ground paprika, sized to fill a ramekin. */
 export const drawPaprikaHeap = () => [
   applyBumpMap(

@@ -11,8 +11,8 @@ export const drawScrambledTofu = () =>
     createBlob({
       rx: getRandom(12, 22),
       ry: getRandom(11, 16),
-      roughness: 0.32,
-      vertexCount: 9,
+      roughness: 0.3,
+      vertexCount: 17,
     }),
     {
       colour: pickRandom(['#f8d455', '#fbe07c', '#f3c53e']),

@@ -6,7 +6,7 @@ import { createCircle, createEllipse } from '../canvas/paths';
 import { pickRandom } from '../canvas/random';
 import { drawDome, drawSlab } from '../canvas/solids';
 import { fillPath } from '../canvas/svg';
-import { drawDicedPiece } from './cuts';
+import { drawDicedPiece } from './dicedPiece';
 
 export function drawTomatoHalf() {
   const drawSeed = () =>

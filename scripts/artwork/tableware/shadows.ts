@@ -1,6 +1,5 @@
-// Stacked translucent strokes approximate a blur at a fraction of its cost.
+import { applyBlur } from '../canvas/filters';
 import { createLinearGradient } from '../canvas/gradients';
-import { repeatDrawing } from '../canvas/layout';
 import { offsetFromLight, SHADOW_COLOUR, WHITE } from '../canvas/lighting';
 import { createCircle } from '../canvas/paths';
 import {
@@ -11,36 +10,31 @@ import {
   type Svg,
 } from '../canvas/svg';
 
-const STROKE_COUNT = 12;
-
 /** The shadow that an object `height` pixels tall casts on the table. */
 export const drawCastShadow = (
   path: PathData,
   { height }: { height: number },
 ) =>
-  repeatDrawing(STROKE_COUNT, index => {
-    const distance = (height * (index + 3)) / STROKE_COUNT;
-    const style = {
-      colour: SHADOW_COLOUR,
-      width: distance * 1.85,
-      opacity: 0.022,
-    };
-    return offsetFromLight(distance, strokePath(path, style));
-  });
+  offsetFromLight(
+    height,
+    applyBlur(
+      { radius: height * 0.65 },
+      fillPath(path, SHADOW_COLOUR, { opacity: 0.32 }),
+    ),
+  );
 
 /** The shadow that a rim `height` pixels tall casts inside `path`. */
 export function drawInnerShadow(
   path: PathData,
   { height, opacity }: { height: number; opacity: number },
 ) {
-  const strokes = repeatDrawing(STROKE_COUNT, index =>
-    strokePath(path, {
-      colour: SHADOW_COLOUR,
-      width: (height * 2.6 * (index + 1)) / STROKE_COUNT,
-      opacity: opacity / STROKE_COUNT,
-    }),
-  );
-  return clipToPath(path, offsetFromLight(height * 0.55, strokes));
+  const rim = strokePath(path, {
+    colour: SHADOW_COLOUR,
+    width: height * 1.4,
+    opacity,
+  });
+  const shadow = applyBlur({ radius: height / 2 }, rim);
+  return clipToPath(path, offsetFromLight(height * 0.55, shadow));
 }
 
 /** The inner wall of a vessel, which is darkest on the side nearest the light. */

@@ -1,11 +1,9 @@
 import { DetailHeader } from '../components/DetailHeader';
-import { Disclaimer } from '../components/Disclaimer';
 import { Loaded } from '../components/Loaded';
 import { AddIngredientsButton } from '../components/recipes/AddIngredientsButton';
-import { IngredientsCard } from '../components/recipes/IngredientsCard';
+import { RecipeInstructions } from '../components/recipes/RecipeInstructions';
 import { RecipeNutrition } from '../components/recipes/RecipeNutrition';
 import { RecipeOverview } from '../components/recipes/RecipeOverview';
-import { StepsCard } from '../components/recipes/StepsCard';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollingBody } from '../components/ScrollingBody';
 import { StateMessage } from '../components/StateMessage';
@@ -25,9 +23,7 @@ export function RecipeDetailScreen({ route }: ScreenProps<'RecipeDetail'>) {
                 <RecipeOverview recipe={recipe} />
                 <AddIngredientsButton key={recipe.id} recipe={recipe} />
                 <RecipeNutrition recipe={recipe} />
-                <IngredientsCard recipe={recipe} />
-                <StepsCard steps={recipe.steps} />
-                <Disclaimer />
+                <RecipeInstructions recipe={recipe} />
               </>
             ) : (
               <StateMessage

@@ -7,6 +7,7 @@ import { SearchField } from '../components/SearchField';
 import { TabHeader } from '../components/TabHeader';
 import { GUTTER } from '../constants/layout';
 import { arrange } from '../constants/surfaces';
+import { useLargeText } from '../hooks/useLargeText';
 import { useRecipes } from '../hooks/useRecipes';
 import { useSearchText } from '../hooks/useSearchText';
 
@@ -17,13 +18,14 @@ const header = (
 export function RecipesScreen() {
   const search = useSearchText();
   const recipesQuery = useRecipes();
+  const searchLabel = useLargeText()
+    ? 'Search recipes'
+    : 'Search recipes or ingredients';
   return (
     <ScreenFrame>
       <PinnedSearchLayout
         header={header}
-        field={
-          <SearchField label="Search recipes or ingredients" search={search} />
-        }
+        field={<SearchField label={searchLabel} search={search} />}
       >
         {slot => (
           <View

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/layout';
 import { arrange } from '../../constants/surfaces';
@@ -29,7 +30,7 @@ function MealThumbnail({ meal }: { meal: Meal }) {
 }
 
 /** Shows the recipe or food of `meal`, and opens its detail screen. */
-export function MealLink({ meal }: { meal: Meal }) {
+export const MealLink = memo(function MealLink({ meal }: { meal: Meal }) {
   const largeText = useLargeText();
   const openRecipe = useOpenRecipe();
   const openFood = useOpenFood();
@@ -56,7 +57,7 @@ export function MealLink({ meal }: { meal: Meal }) {
       </View>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   link: { gap: 10, padding: space.sm, paddingRight: 0 },

@@ -5,6 +5,7 @@ import { palette } from '../../constants/palette';
 import { arrange } from '../../constants/surfaces';
 import { formatGrams } from '../../helpers/format.helper';
 import { formatRecipeTime, getDietLabel } from '../../helpers/recipe.helper';
+import { useLargeText } from '../../hooks/useLargeText';
 import type { Recipe } from '../../types/recipe.type';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -23,15 +24,18 @@ function Attribute({ icon, label }: { icon: IconName; label: string }) {
 
 /** The hero image, title, summary and attributes of a recipe. */
 export function RecipeOverview({ recipe }: { recipe: Recipe }) {
+  const largeText = useLargeText();
   const dietLabel = getDietLabel(recipe);
   return (
     <>
       <RecipeImage imageAsset={recipe.imageAsset} style={styles.hero}>
-        <View style={styles.badge}>
-          <AppText variant="small" weight="bold" colour="onBrand">
-            {formatGrams(recipe.perServing.proteinG)} protein per serving
-          </AppText>
-        </View>
+        {!largeText && (
+          <View style={styles.badge}>
+            <AppText variant="small" weight="bold" colour="onBrand">
+              {formatGrams(recipe.perServing.proteinG)} protein per serving
+            </AppText>
+          </View>
+        )}
       </RecipeImage>
       <View style={styles.text}>
         <AppText role="heading" variant="title">

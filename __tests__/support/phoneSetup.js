@@ -1,5 +1,5 @@
 import { format } from 'node:util';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -10,6 +10,9 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => require('node:crypto'));
 require('react-native-reanimated').setUpTests();
+
+// Reanimated's `useScrollOffset` needs a native tag, which the mock ScrollView lacks.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 // Nothing is laid out in Jest, and a list needs sizes to choose its rows.
 View.prototype.measureLayout = function (_parent, report) {

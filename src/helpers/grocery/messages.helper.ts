@@ -12,7 +12,10 @@ export function describeAddedItem(
   { before }: GroceryChange,
 ) {
   const duplicate = findDuplicate(before, item);
-  if (!duplicate) return 'Added to your grocery list';
+  if (!duplicate)
+    return item.foodId === null
+      ? `${item.label} added`
+      : 'Added to your grocery list';
   return duplicate.checked
     ? 'Already on your grocery list, and now unticked'
     : 'Already on your grocery list';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {
-  asTyped,
+  formatForInput,
   parseGrams,
   parseTypedNumber,
 } from '../../src/helpers/typedNumber.helper';
@@ -97,7 +97,7 @@ test('a written number is read back, with either mark and with its unit', () =>
       fc.constantFrom('', 'g', ' g ', ' Grams'),
       (thousandths, mark, unit) => {
         const value = thousandths / 1000;
-        const text = asTyped(value).replace('.', mark) + unit;
+        const text = formatForInput(value).replace('.', mark) + unit;
         expect(parseTypedNumber(text, 'g')).toEqual(number(value));
       },
     ),

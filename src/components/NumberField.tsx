@@ -6,7 +6,11 @@ import { TextField, type TextFieldProps } from './TextField';
 /** Exceeds the parser's limit, so a truncated paste is reported as too long. */
 const MAX_INPUT_LENGTH = 100;
 
-/** A text field with the decimal keypad and a `unit` suffix. */
+/**
+ * A text field with the decimal keypad and a `unit` suffix. It omits
+ * `selectTextOnFocus`: Android reselects on the next layout pass, so a
+ * keystroke could overwrite the digits typed before it.
+ */
 export function NumberField({
   unit,
   ...props
@@ -18,7 +22,6 @@ export function NumberField({
       enterKeyHint="done"
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus
       maxLength={MAX_INPUT_LENGTH}
       trailing={
         <AppText variant="small" colour="secondary">

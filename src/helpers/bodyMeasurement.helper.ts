@@ -1,9 +1,10 @@
 import type { Units } from '../types/settings.type';
 import { roundTo } from './format.helper';
 import {
-  invalidNumber,
+  createParseError,
   parseTypedNumber,
-  withinRange,
+  normaliseInput,
+  validateRange,
   type TypedNumber,
   type TypedUnit,
 } from './typedNumber.helper';
@@ -38,17 +39,21 @@ const multiplyParsed = (parsed: TypedNumber, factor: number): TypedNumber =>
 
 /** Either field may be empty: "6 ft" and "69 in" are both complete heights. */
 function parseTotalInches(feetText: string, inchesText: string): TypedNumber {
+  // "5.9" feet is ambiguous: 5 ft 9 in, or 5 ft 10.8 in.
+  const hasTwoDigitGroups = /\d\D+\d/.test(normaliseInput(feetText));
+  if (hasTwoDigitGroups)
+    return createParseError(
+      'Enter whole feet, and the inches in the next box.',
+    );
+
   const feet = parseTypedNumber(feetText, 'ft');
   const inches = parseTypedNumber(inchesText, 'in');
   if (feet.kind === 'invalid') return feet;
   if (feet.kind === 'empty' || inches.kind === 'invalid') return inches;
 
-  // "5.9" is ambiguous: 5 ft 9 in, or 5 ft 10.8 in.
-  if (!Number.isInteger(feet.value))
-    return invalidNumber('Enter whole feet, and the rest as inches.');
   const extraInches = inches.kind === 'number' ? inches.value : 0;
   if (feet.value > 0 && extraInches >= INCHES_PER_FOOT)
-    return invalidNumber('Enter fewer than 12 inches beside the feet.');
+    return createParseError('Enter fewer than 12 inches beside the feet.');
   return { kind: 'number', value: feet.value * INCHES_PER_FOOT + extraInches };
 }
 
@@ -56,7 +61,7 @@ const metricHeight: MeasurementFormat = {
   fields: [{ label: 'Height', unit: 'cm' }],
   formatValue: heightCm => [String(roundForDisplay(heightCm))],
   parseTexts: ([text]) =>
-    withinRange(
+    validateRange(
       parseTypedNumber(text, 'cm'),
       HEIGHT_RANGE_CM,
       'Enter a height from 50 to 250 cm.',
@@ -67,7 +72,7 @@ const metricWeight: MeasurementFormat = {
   fields: [{ label: 'Weight', unit: 'kg' }],
   formatValue: weightKg => [String(roundForDisplay(weightKg))],
   parseTexts: ([text]) =>
-    withinRange(
+    validateRange(
       parseTypedNumber(text, 'kg'),
       WEIGHT_RANGE_KG,
       'Enter a weight from 10 to 400 kg.',
@@ -87,7 +92,7 @@ const imperialHeight: MeasurementFormat = {
     return [String(feet), String(inches)];
   },
   parseTexts: ([feetText, inchesText]) =>
-    withinRange(
+    validateRange(
       multiplyParsed(parseTotalInches(feetText, inchesText), CM_PER_INCH),
       HEIGHT_RANGE_CM,
       'Enter a height from 1 ft 7.7 in to 8 ft 2.4 in.',
@@ -98,7 +103,7 @@ const imperialWeight: MeasurementFormat = {
   fields: [{ label: 'Weight', unit: 'lb' }],
   formatValue: weightKg => [String(roundForDisplay(weightKg / KG_PER_POUND))],
   parseTexts: ([text]) =>
-    withinRange(
+    validateRange(
       multiplyParsed(parseTypedNumber(text, 'lb'), KG_PER_POUND),
       WEIGHT_RANGE_KG,
       'Enter a weight from 22.1 to 881.8 lb.',

@@ -5,13 +5,13 @@ import type {
   FoodAmount,
   LineWithFood,
   SavedLine,
-  Tally,
+  CalculatorTotals,
 } from '../types/calculation.type';
 import type { Food } from '../types/food.type';
 import { shortName } from './foodName.helper';
 import { formatCount } from './format.helper';
 import { nutrientsIn, sumNutrients } from './nutrients.helper';
-import { GRAMS_WANTED, parseGrams } from './typedNumber.helper';
+import { GRAMS_RANGE_MESSAGE, parseGrams } from './typedNumber.helper';
 
 export const MAX_LINES = 100;
 export const LINE_LIMIT_MESSAGE = `The calculator holds up to ${MAX_LINES} foods. Remove one to make room.`;
@@ -37,7 +37,7 @@ const isCounted = (line: CalculatorLine): line is CountedLine =>
   line.nutrients !== null;
 
 /** Sums unrounded nutrients over the lines that have a catalogue food and a valid amount. */
-export function calculateTotals(storedLines: LineWithFood[]): Tally {
+export function calculateTotals(storedLines: LineWithFood[]): CalculatorTotals {
   const lines = storedLines.map(calculateLine);
   const counted = lines.filter(isCounted);
   const missingFoodCount = lines.filter(line => line.food === null).length;
@@ -57,7 +57,9 @@ export function getAmountError(
 ): string | undefined {
   const amount = parseGrams(amountText);
   if (amount.kind === 'invalid') return amount.message;
-  return amount.kind === 'empty' && !allowEmpty ? GRAMS_WANTED : undefined;
+  return amount.kind === 'empty' && !allowEmpty
+    ? GRAMS_RANGE_MESSAGE
+    : undefined;
 }
 
 /** Returns the message for lines excluded from a total, or null if there are none. */

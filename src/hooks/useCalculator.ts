@@ -10,7 +10,7 @@ import {
   LINE_LIMIT_MESSAGE,
   MAX_LINES,
 } from '../helpers/calculator.helper';
-import { asTyped } from '../helpers/typedNumber.helper';
+import { formatForInput } from '../helpers/typedNumber.helper';
 import {
   editLines,
   readLines,
@@ -44,13 +44,13 @@ const createStoredLine = ({ foodId, name, grams }: SavedLine): StoredLine => ({
   id: randomUUID(),
   foodId,
   name,
-  amountText: asTyped(grams),
+  amountText: formatForInput(grams),
 });
 
 /** Each action resolves to true if it was stored. On failure it shows a toast. */
 export function useCalculatorActions() {
   const write = useStoredWrite<LineWithFood[]>(LINES_KEY);
-  const toast = useToast();
+  const showToast = useToast();
   const offerUndo = useUndoOffer();
 
   return useMemo(() => {
@@ -62,7 +62,7 @@ export function useCalculatorActions() {
       const outcome = await write(db => editLines(db, edit), optimisticUpdate);
       if (!outcome.ok) return null;
       if (outcome.result === null)
-        toast({ message: LINE_LIMIT_MESSAGE, failure: true });
+        showToast({ message: LINE_LIMIT_MESSAGE, failure: true });
       return outcome.result;
     }
 
@@ -126,5 +126,5 @@ export function useCalculatorActions() {
       replaceLines(amounts.map(createSavedLine), message);
 
     return { add, setAmount, removeLine, replaceLines, replaceAll };
-  }, [offerUndo, toast, write]);
+  }, [offerUndo, showToast, write]);
 }

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAppParts } from '../context/AppPartsContext';
 import { useToast } from '../context/ToastContext';
@@ -13,6 +13,7 @@ import {
   listFavourites,
   removeFavourite,
 } from '../storage/favourites.storage';
+import type { Sql } from '../types/database.type';
 import type { Food } from '../types/food.type';
 import type { Favourite } from '../types/lists.type';
 import { shareRowsByKey } from './shareRowsByKey';
@@ -21,16 +22,17 @@ import { useUndoOffer } from './useUndoOffer';
 
 const FAVOURITES_KEY = ['favourites'];
 
-/** Sorted by protein, descending. Favourites whose `food` is null come last. */
-export function useFavourites() {
-  const { db } = useAppParts();
-  return useQuery({
+export const getFavouritesQuery = (db: Sql) =>
+  queryOptions({
     queryKey: FAVOURITES_KEY,
     queryFn: () => listFavourites(db),
     structuralSharing: shareRowsByKey<Favourite>('foodId'),
     gcTime: Infinity,
   });
-}
+
+/** Sorted by protein, descending. Favourites whose `food` is null come last. */
+export const useFavourites = () =>
+  useQuery(getFavouritesQuery(useAppParts().db));
 
 export function useFavouriteActions() {
   const { clock } = useAppParts();

@@ -13,7 +13,7 @@ type SaveStep = 'closed' | 'invalidLines' | 'enterName' | 'limitReached';
 
 /** State of the save flow for `lines`. The typed name is kept until a save succeeds. */
 export function useSaveCalculationForm(lines: CalculatorLine[]) {
-  const toast = useToast();
+  const showToast = useToast();
   const { saveCalculation } = useSavedCalculationActions();
   const [step, setStep] = useState<SaveStep>('closed');
   const [nameText, setNameText] = useState('');
@@ -49,7 +49,7 @@ export function useSaveCalculationForm(lines: CalculatorLine[]) {
     if (result === 'saved') {
       setNameText('');
       closeForm();
-      toast({ message: `Saved “${name}”` });
+      showToast({ message: `Saved “${name}”` });
     }
   }
 

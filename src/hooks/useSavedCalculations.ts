@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useMemo } from 'react';
 import { useAppParts } from '../context/AppPartsContext';
@@ -16,6 +16,7 @@ import type {
   CalculationSummary,
   SavedLine,
 } from '../types/calculation.type';
+import type { Sql } from '../types/database.type';
 import { shareRowsByKey } from './shareRowsByKey';
 import { useAppNavigation } from './useAppNavigation';
 import { useCalculatorActions } from './useCalculator';
@@ -26,14 +27,15 @@ const SAVED_KEY = ['calculations'];
 
 type SaveResult = 'saved' | 'limitReached' | 'failed';
 
-export function useSavedCalculations() {
-  const { db } = useAppParts();
-  return useQuery({
+export const getSavedCalculationsQuery = (db: Sql) =>
+  queryOptions({
     queryKey: SAVED_KEY,
     queryFn: () => listCalculations(db),
     structuralSharing: shareRowsByKey<CalculationSummary>('id'),
   });
-}
+
+export const useSavedCalculations = () =>
+  useQuery(getSavedCalculationsQuery(useAppParts().db));
 
 /** The number of saved calculations, without reading their lines. */
 export function useSavedCalculationCount() {
@@ -91,14 +93,14 @@ export function useSavedCalculationActions() {
 export function useOpenCalculation() {
   const { db } = useAppParts();
   const navigation = useAppNavigation();
-  const toast = useToast();
+  const showToast = useToast();
   const { replaceLines } = useCalculatorActions();
 
   return useCallback(
     async (id: string) => {
       const calculation = await readCalculation(db, id).catch(() => null);
       if (calculation === null) {
-        toast({
+        showToast({
           message: "Couldn't open that calculation. Please try again.",
           failure: true,
         });
@@ -108,6 +110,6 @@ export function useOpenCalculation() {
       if (await replaceLines(lines, `Opened “${name}”`))
         navigation.popTo('Calculator');
     },
-    [db, navigation, replaceLines, toast],
+    [db, navigation, replaceLines, showToast],
   );
 }

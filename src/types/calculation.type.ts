@@ -9,23 +9,23 @@ export interface FoodAmount {
 export interface StoredLine {
   id: string;
   foodId: number;
-  /** What the food was called, for when it has left the catalogue. */
+  /** A snapshot of the food's name, which outlives its catalogue entry. */
   name: string;
-  /** As typed, so that a bad amount is still there to correct after a restart. */
+  /** The raw input, so an invalid amount also survives a restart. */
   amountText: string;
 }
 
 export type LinesEdit = (lines: StoredLine[]) => StoredLine[];
 
 export interface LineWithFood extends StoredLine {
-  /** Null when the food has left the catalogue. */
+  /** Null if `foodId` is not in the catalogue. */
   food: Food | null;
 }
 
 export interface CalculatorLine extends LineWithFood {
-  /** Null while the amount is missing or bad. */
+  /** Null if `amountText` is empty or invalid. */
   grams: number | null;
-  /** Null when the line is left out of the total. */
+  /** Null if the line is excluded from the total. */
   nutrients: Nutrients | null;
 }
 
@@ -38,9 +38,9 @@ export interface ExclusionCounts {
   missingFoodCount: number;
 }
 
-export interface Tally {
+export interface CalculatorTotals {
   lines: CalculatorLine[];
-  /** The lines that make up the total. */
+  /** The lines included in `total`. */
   counted: CountedLine[];
   total: Nutrients;
   excluded: ExclusionCounts;
@@ -59,12 +59,12 @@ export interface Calculation {
   createdAt: string;
 }
 
-/** What the list of saved calculations shows of one. */
+/** A row of the saved calculations list. */
 export interface CalculationSummary extends Omit<Calculation, 'lines'> {
   lineCount: number;
-  /** Lines whose food has left the catalogue, which `proteinG` leaves out. */
+  /** Lines whose food is not in the catalogue. `proteinG` excludes them. */
   missingFoodCount: number;
   proteinG: number;
-  /** The food that gives the most protein. */
+  /** The food that contributes the most protein. */
   mainFood: Food | null;
 }

@@ -1,15 +1,20 @@
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard, type FlatList } from 'react-native';
 import { useCalculatorActions } from '../../hooks/useCalculator';
+import { useCalculatorPrefetch } from '../../hooks/useCalculatorPrefetch';
 import { useSaveCalculationForm } from '../../hooks/useSaveCalculationForm';
-import type { CalculatorLine, Tally } from '../../types/calculation.type';
+import type {
+  CalculatorLine,
+  CalculatorTotals,
+} from '../../types/calculation.type';
 import type { Food } from '../../types/food.type';
 import { FoodPickerSheet } from '../foods/FoodPickerSheet';
 import { CalculatorFooter } from './CalculatorFooter';
 import { LineList } from './LineList';
 import { SaveCalculationSheet } from './SaveCalculationSheet';
 
-export function Calculator({ totals }: { totals: Tally }) {
+export function Calculator({ totals }: { totals: CalculatorTotals }) {
+  useCalculatorPrefetch();
   const { add, replaceLines } = useCalculatorActions();
   const saveForm = useSaveCalculationForm(totals.lines);
   const [isPickerOpen, setIsPickerOpen] = useState(false);

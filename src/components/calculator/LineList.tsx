@@ -4,7 +4,10 @@ import { GUTTER } from '../../constants/layout';
 import { arrange } from '../../constants/surfaces';
 import { useCalculatorActions } from '../../hooks/useCalculator';
 import { useLargeText } from '../../hooks/useLargeText';
-import type { CalculatorLine, Tally } from '../../types/calculation.type';
+import type {
+  CalculatorLine,
+  CalculatorTotals,
+} from '../../types/calculation.type';
 import { ScrollingBody } from '../ScrollingBody';
 import { LineRow } from './LineRow';
 import { PinnedTotal } from './PinnedTotal';
@@ -19,7 +22,7 @@ const renderScrollView = (props: ScrollViewProps) => (
 
 interface Props {
   ref: Ref<FlatList<CalculatorLine>>;
-  totals: Tally;
+  totals: CalculatorTotals;
   footer: ReactElement;
   onContentSizeChange(width: number, height: number): void;
 }

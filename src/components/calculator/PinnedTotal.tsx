@@ -3,11 +3,11 @@ import { GUTTER, radius, space } from '../../constants/layout';
 import { palette } from '../../constants/palette';
 import { arrange } from '../../constants/surfaces';
 import { formatGrams } from '../../helpers/format.helper';
-import type { Tally } from '../../types/calculation.type';
+import type { CalculatorTotals } from '../../types/calculation.type';
 import { AppText } from '../AppText';
 
 /** A compact total that overlays the list while `TotalCard` is scrolled out of view. */
-export function PinnedTotal({ totals }: { totals: Tally }) {
+export function PinnedTotal({ totals }: { totals: CalculatorTotals }) {
   const excludedCount = totals.lines.length - totals.counted.length;
   return (
     <View accessible testID="pinned-total" style={[arrange.apart, styles.bar]}>

@@ -5,56 +5,83 @@ import { space } from '../../constants/layout';
 import { useFavourites } from '../../hooks/useFavourites';
 import { useEverydayFoods } from '../../hooks/useFoods';
 import type { Food } from '../../types/food.type';
+import type { Favourite } from '../../types/lists.type';
 import { AppText } from '../AppText';
 import { Loaded } from '../Loaded';
 import { rowListProps, rowSpacing } from '../rowList';
 import { FoodRow } from './FoodRow';
 
-const section = (title: string, foods: Food[]) =>
+/** A string item is a section title. */
+type ListItem = string | Food;
+
+const createSection = (title: string, foods: Food[]): ListItem[] =>
   foods.length > 0 ? [title, ...foods] : [];
 
-/** What the picker offers before anything is typed: favourites, then everyday foods. */
+function createItems(favourites: Favourite[], everydayFoods: Food[]) {
+  const favouriteFoods = favourites.flatMap(({ food }) => food ?? []);
+  const favouriteIds = new Set(favouriteFoods.map(food => food.fdcId));
+  return [
+    ...createSection('Favourites', favouriteFoods),
+    ...createSection(
+      'Everyday foods',
+      everydayFoods.filter(food => !favouriteIds.has(food.fdcId)),
+    ),
+  ];
+}
+
+const getItemKey = (item: ListItem) =>
+  typeof item === 'string' ? item : String(item.fdcId);
+
+function SectionTitle({ title }: { title: string }) {
+  return (
+    <AppText
+      role="heading"
+      variant="caption"
+      colour="secondary"
+      style={styles.title}
+    >
+      <AppText variant="caption" weight="bold">
+        {title}
+      </AppText>{' '}
+      · protein per 100 g
+    </AppText>
+  );
+}
+
+/** The picker's rows for an empty search: favourites, then everyday foods. */
 export const PickerStarters = memo(function PickerStarters({
   onPick,
 }: {
   onPick(food: Food): void;
 }) {
-  const favourites =
-    useFavourites().data?.flatMap(favourite => favourite.food ?? []) ?? [];
-  const starred = new Set(favourites.map(food => food.fdcId));
+  const favouritesQuery = useFavourites();
+  const everydayQuery = useEverydayFoods();
+
+  const renderItem = ({ item }: { item: ListItem }) => (
+    <View style={rowSpacing}>
+      {typeof item === 'string' ? (
+        <SectionTitle title={item} />
+      ) : (
+        <FoodRow plain food={item} onPress={onPick} />
+      )}
+    </View>
+  );
+
+  // Waits for both queries, because late favourites would shift rows during a tap.
   return (
-    <Loaded query={useEverydayFoods()}>
-      {everyday => (
-        <FlashList
-          {...rowListProps}
-          data={[
-            ...section('Favourites', favourites),
-            ...section(
-              'Everyday foods',
-              everyday.filter(food => !starred.has(food.fdcId)),
-            ),
-          ]}
-          keyExtractor={item =>
-            typeof item === 'string' ? item : String(item.fdcId)
-          }
-          getItemType={item => typeof item}
-          renderItem={({ item }) => (
-            <View style={rowSpacing}>
-              {typeof item === 'string' ? (
-                <AppText
-                  role="heading"
-                  variant="small"
-                  weight="bold"
-                  style={styles.title}
-                >
-                  {item}
-                </AppText>
-              ) : (
-                <FoodRow plain food={item} onPress={onPick} />
-              )}
-            </View>
+    <Loaded query={favouritesQuery}>
+      {favourites => (
+        <Loaded query={everydayQuery}>
+          {everydayFoods => (
+            <FlashList
+              {...rowListProps}
+              data={createItems(favourites, everydayFoods)}
+              keyExtractor={getItemKey}
+              getItemType={item => typeof item}
+              renderItem={renderItem}
+            />
           )}
-        />
+        </Loaded>
       )}
     </Loaded>
   );

@@ -49,7 +49,7 @@ test('an invalid amount is reported and excluded from the total', async () => {
 test('a missing food is reported and excluded from the total', async () => {
   await launchCalculator({ foods: [MISSING_FOOD, EGG] });
   expect(screen.getByText('Food no longer available')).toBeOnTheScreen();
-  expect(screen.getByText(/1 food no longer in the/)).toBeOnTheScreen();
+  expect(screen.getByText('Total protein · 1 food left out')).toBeOnTheScreen();
   expect(getReadout()).toHaveTextContent('12.6 g');
 });
 

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { calculateBmi } from '../../src/helpers/bmi.helper';
-import { MEASUREMENT_FORMATS } from '../../src/helpers/bodyMeasurement.helper';
+import {
+  formatBodyWeight,
+  MEASUREMENT_FORMATS,
+} from '../../src/helpers/bodyMeasurement.helper';
 
 const PROPERTY_OPTIONS = { seed: 10, numRuns: 500 };
 const { metric, imperial } = MEASUREMENT_FORMATS;
@@ -107,3 +110,10 @@ test('a height typed in feet and inches round-trips unchanged', () =>
     ),
     PROPERTY_OPTIONS,
   ));
+
+test.each([
+  ['metric', '84.8 kg'],
+  ['imperial', '187 lb'],
+])('a body weight in %s units is formatted as %s', (units, expectedText) =>
+  expect(formatBodyWeight(84.8232, units)).toBe(expectedText),
+);

@@ -117,3 +117,9 @@ export const MEASUREMENT_FORMATS: Record<
   metric: { heightCm: metricHeight, weightKg: metricWeight },
   imperial: { heightCm: imperialHeight, weightKg: imperialWeight },
 };
+
+/** Formats `weightKg` as the BMI form displays it: "81 kg" or "187 lb". */
+export function formatBodyWeight(weightKg: number, units: Units): string {
+  const { fields, formatValue } = MEASUREMENT_FORMATS[units].weightKg;
+  return `${formatValue(weightKg)[0]} ${fields[0].unit}`;
+}

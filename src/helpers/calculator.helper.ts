@@ -77,3 +77,10 @@ export function describeExclusions({
     ? `Left out of the total: ${reasons.join(' and ')}.`
     : null;
 }
+
+export function getTotalLabel({ lines, counted }: CalculatorTotals): string {
+  const excludedCount = lines.length - counted.length;
+  return excludedCount === 0
+    ? 'Total protein'
+    : `Total protein · ${formatCount(excludedCount, 'food')} left out`;
+}

@@ -47,6 +47,9 @@ const createStoredLine = ({ foodId, name, grams }: SavedLine): StoredLine => ({
   amountText: formatForInput(grams),
 });
 
+const omitLine = <Line extends StoredLine>(lines: Line[], id: string) =>
+  lines.filter(line => line.id !== id);
+
 /** Each action resolves to true if it was stored. On failure it shows a toast. */
 export function useCalculatorActions() {
   const write = useStoredWrite<LineWithFood[]>(LINES_KEY);
@@ -76,13 +79,24 @@ export function useCalculatorActions() {
       });
     }
 
-    async function add(food: Food, grams = getDefaultGrams(food)) {
+    /** Returns the new line's id, or null if it was not stored. */
+    async function appendLine(food: Food, grams: number) {
       const line = createStoredLine(createSavedLine({ food, grams }));
       const previousLines = await applyEdit(
         lines => [...lines, line],
         lines => [...lines, { ...line, food }].slice(0, MAX_LINES),
       );
-      return previousLines !== null;
+      return previousLines === null ? null : line.id;
+    }
+
+    const add = async (food: Food, grams = getDefaultGrams(food)) =>
+      (await appendLine(food, grams)) !== null;
+
+    async function addWithUndo(food: Food, grams: number, message: string) {
+      const id = await appendLine(food, grams);
+      if (id === null) return false;
+      offerUndoEdit(message, lines => omitLine(lines, id));
+      return true;
     }
 
     async function setAmount(id: string, amountText: string) {
@@ -95,9 +109,11 @@ export function useCalculatorActions() {
     }
 
     async function removeLine(id: string) {
-      const omitLine = <Line extends StoredLine>(lines: Line[]) =>
-        lines.filter(line => line.id !== id);
-      const previousLines = (await applyEdit(omitLine, omitLine)) ?? [];
+      const previousLines =
+        (await applyEdit(
+          lines => omitLine(lines, id),
+          lines => omitLine(lines, id),
+        )) ?? [];
       const index = previousLines.findIndex(line => line.id === id);
       if (index < 0) return false;
       const removedLine = previousLines[index];
@@ -125,6 +141,13 @@ export function useCalculatorActions() {
     const replaceAll = (amounts: readonly FoodAmount[], message: string) =>
       replaceLines(amounts.map(createSavedLine), message);
 
-    return { add, setAmount, removeLine, replaceLines, replaceAll };
+    return {
+      add,
+      addWithUndo,
+      setAmount,
+      removeLine,
+      replaceLines,
+      replaceAll,
+    };
   }, [offerUndo, showToast, write]);
 }

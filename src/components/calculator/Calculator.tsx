@@ -49,7 +49,7 @@ export function Calculator({ totals }: { totals: CalculatorTotals }) {
         onContentSizeChange={scrollToAddedLine}
         footer={
           <CalculatorFooter
-            lineCount={totals.lines.length}
+            totals={totals}
             saveError={saveForm.linesError}
             onAdd={openPicker}
             onSave={saveForm.openForm}

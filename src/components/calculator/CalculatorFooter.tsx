@@ -1,14 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/layout';
 import { arrange } from '../../constants/surfaces';
-import { LINE_LIMIT_MESSAGE, MAX_LINES } from '../../helpers/calculator.helper';
+import {
+  describeExclusions,
+  LINE_LIMIT_MESSAGE,
+  MAX_LINES,
+} from '../../helpers/calculator.helper';
+import type { CalculatorTotals } from '../../types/calculation.type';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { StateMessage } from '../StateMessage';
 import { FieldError } from '../TextField';
 
 interface Props {
-  lineCount: number;
+  totals: CalculatorTotals;
   saveError: string | undefined;
   onAdd(): void;
   onSave(): void;
@@ -16,13 +21,13 @@ interface Props {
 }
 
 export function CalculatorFooter({
-  lineCount,
+  totals,
   saveError,
   onAdd,
   onSave,
   onClear,
 }: Props) {
-  if (lineCount === 0)
+  if (totals.lines.length === 0)
     return (
       <StateMessage
         icon="restaurant-outline"
@@ -33,9 +38,11 @@ export function CalculatorFooter({
       </StateMessage>
     );
 
-  const isFull = lineCount >= MAX_LINES;
+  const isFull = totals.lines.length >= MAX_LINES;
+  const exclusions = describeExclusions(totals.excluded);
   return (
     <View style={styles.footer}>
+      {exclusions !== null && <Notice>{exclusions}</Notice>}
       {isFull && <Notice>{LINE_LIMIT_MESSAGE}</Notice>}
       <Button
         kind="soft"

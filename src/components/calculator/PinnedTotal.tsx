@@ -2,17 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, radius, space } from '../../constants/layout';
 import { palette } from '../../constants/palette';
 import { arrange } from '../../constants/surfaces';
+import { getTotalLabel } from '../../helpers/calculator.helper';
 import { formatGrams } from '../../helpers/format.helper';
 import type { CalculatorTotals } from '../../types/calculation.type';
 import { AppText } from '../AppText';
 
 /** A compact total that overlays the list while `TotalCard` is scrolled out of view. */
 export function PinnedTotal({ totals }: { totals: CalculatorTotals }) {
-  const excludedCount = totals.lines.length - totals.counted.length;
   return (
     <View accessible testID="pinned-total" style={[arrange.apart, styles.bar]}>
       <AppText variant="small" colour="darkSecondary" style={arrange.shrink}>
-        Total protein{excludedCount > 0 && ` · ${excludedCount} left out`}
+        {getTotalLabel(totals)}
       </AppText>
       <AppText variant="heading" colour="darkNumber">
         {formatGrams(totals.total.proteinG)}

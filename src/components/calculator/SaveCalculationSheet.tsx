@@ -21,7 +21,7 @@ function NameForm({ form }: { form: SaveCalculationForm }) {
         <TextField
           autoFocus
           label="Name"
-          placeholder="For example, Monday lunch"
+          placeholder="e.g. Lunch"
           enterKeyHint="done"
           value={form.nameText}
           error={form.nameError}

@@ -1,15 +1,16 @@
-import { describeExclusions } from '../../helpers/calculator.helper';
+import { getTotalLabel } from '../../helpers/calculator.helper';
 import type { CalculatorTotals } from '../../types/calculation.type';
-import { Notice } from '../Notice';
 import { NutrientTiles } from '../summary/NutrientTiles';
 import { ProteinSummary } from '../summary/ProteinSummary';
 
+/** Reports excluded lines in its label: a banner here would shift the field being edited. */
 export function TotalCard({ totals }: { totals: CalculatorTotals }) {
-  const exclusions = describeExclusions(totals.excluded);
   return (
-    <ProteinSummary label="Total protein" proteinG={totals.total.proteinG}>
+    <ProteinSummary
+      label={getTotalLabel(totals)}
+      proteinG={totals.total.proteinG}
+    >
       <NutrientTiles nutrients={totals.total} />
-      {exclusions !== null && <Notice>{exclusions}</Notice>}
     </ProteinSummary>
   );
 }

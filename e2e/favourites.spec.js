@@ -1,9 +1,11 @@
-import { foodRows, launch, openFood, openTab, tapButton } from './support/app';
+import { launch, openFood, openTab, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { swipeLeft } from './support/gestures';
 
 const ROAST_CHICKEN_ID = 171477;
 
+const getFavouriteRows = page =>
+  page.getByTestId('favourites-list').getByTestId(/^food-row-/);
 const getStar = page => page.getByRole('button', { name: /favourite/ });
 const getEmptyState = page => page.getByText('Star foods to see them here');
 
@@ -17,23 +19,25 @@ test.beforeEach(async ({ page }) => {
 test('6. Favourites', async ({ page }) => {
   await launch(page);
   await openTab(page, 'lists');
-  await expect(foodRows(page)).toHaveText([/^Chicken, broilers or fryers/]);
-  await swipeLeft(foodRows(page));
+  await expect(getFavouriteRows(page)).toHaveText([
+    /^Chicken, broilers or fryers/,
+  ]);
+  await swipeLeft(getFavouriteRows(page));
   await expect(getEmptyState(page)).toBeVisible();
 });
 
 test('Undo restores a swiped favourite', async ({ page }) => {
   await openTab(page, 'lists');
-  await swipeLeft(foodRows(page));
+  await swipeLeft(getFavouriteRows(page));
   await tapButton(page, 'Undo');
-  await expect(foodRows(page)).toBeInViewport({ ratio: 0.99 });
+  await expect(getFavouriteRows(page)).toBeInViewport({ ratio: 0.99 });
 });
 
 test('a mouse swipe removes a favourite without opening it', async ({
   page,
 }) => {
   await openTab(page, 'lists');
-  await swipeLeft(foodRows(page), { pointerType: 'mouse' });
+  await swipeLeft(getFavouriteRows(page), { pointerType: 'mouse' });
   await expect(getEmptyState(page)).toBeVisible();
 });
 
@@ -41,7 +45,7 @@ test('the star of a food that is open in two tabs stays in sync', async ({
   page,
 }) => {
   await openTab(page, 'lists');
-  await foodRows(page).tap();
+  await getFavouriteRows(page).tap();
   await tapButton(page, 'Remove from favourites');
   await openTab(page, 'foods');
   await expect(getStar(page)).toHaveAccessibleName('Add to favourites');

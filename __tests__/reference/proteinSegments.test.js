@@ -28,16 +28,16 @@ test('lines of the same food share one segment', () => {
     createAmount(20, 50),
   ];
   expect(splitProteinByFood(amounts, 6)).toMatchObject([
-    { label: 'Food 20 · 150 g', proteinG: 30 },
-    { label: 'Food 10 · 50 g', proteinG: 5 },
+    { label: 'Food 20', grams: 150, proteinG: 30 },
+    { label: 'Food 10', grams: 50, proteinG: 5 },
   ]);
 });
 
 test('above maxCount, the foods with the least protein share the last segment', () => {
   const amounts = [1, 20, 2, 30].map(fdcId => createAmount(fdcId, 100));
   expect(splitProteinByFood(amounts, 3)).toMatchObject([
-    { label: 'Food 20 · 100 g', proteinG: 20 },
-    { label: 'Food 30 · 100 g', proteinG: 30 },
+    { label: 'Food 20', grams: 100, proteinG: 20 },
+    { label: 'Food 30', grams: 100, proteinG: 30 },
     { label: '2 other foods', proteinG: 3 },
   ]);
 });

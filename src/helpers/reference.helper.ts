@@ -37,9 +37,9 @@ export const getChangesForSex = (sex: Sex | null): Partial<ReferenceChoice> =>
 /** The allowance for `weightKg` in whole grams. Null in pregnancy and breastfeeding, where `GRAMS_PER_KG` does not apply. */
 export const getReferenceByWeight = (
   group: ReferenceGroup,
-  weightKg: number | null,
+  weightKg: number,
 ): number | null =>
-  weightKg === null || group === 'pregnantOrBreastfeeding'
+  group === 'pregnantOrBreastfeeding'
     ? null
     : roundTo(weightKg * GRAMS_PER_KG, 0);
 

@@ -16,7 +16,9 @@ export function AboutScreen() {
       <ScrollingBody>
         <AppIdentity />
         <Card title="Disclaimer">
-          <AppText weight="semibold">{DISCLAIMER}</AppText>
+          <AppText variant="small" weight="bold">
+            {DISCLAIMER}
+          </AppText>
           <AppText variant="small" colour="secondary">
             The daily reference and BMI are general figures for healthy adults.
             For advice on your own diet, ask a doctor or dietitian.

@@ -49,6 +49,8 @@ export interface ExampleDay {
 export interface ProteinSegment {
   key: string;
   label: string;
+  /** The food's weight; undefined for a segment of several foods. */
+  grams?: number;
   proteinG: number;
 }
 

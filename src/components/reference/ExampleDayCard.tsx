@@ -67,7 +67,8 @@ export function ExampleDayCard({ everydayFoods, profile }: Props) {
             aria-label={`${food.plainName}, ${mealName}, ${describeServingProtein(food, serving)}`}
             onPress={() => openFood(food)}
             food={food}
-            detail={`${mealName} · ${describeServing(serving)}`}
+            detailStart={`${mealName} ·`}
+            detailEnd={describeServing(serving)}
             trailing={
               <AppText weight="bold" colour="brand" tabular>
                 {formatGrams(serving.proteinG)}

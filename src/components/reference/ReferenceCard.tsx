@@ -1,26 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/layout';
 import { surfaces } from '../../constants/surfaces';
-import {
-  getReferenceByWeight,
-  GRAMS_PER_KG,
-  REFERENCE_GRAMS,
-} from '../../helpers/reference.helper';
+import { REFERENCE_GRAMS } from '../../helpers/reference.helper';
 import { useCalculatorShare } from '../../hooks/useCalculatorShare';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import type { ReferenceGroup } from '../../types/reference.type';
-import { AppText } from '../AppText';
 import { DarkSection } from '../summary/DarkSection';
+import { ReferenceByWeight } from './ReferenceByWeight';
 import { ReferenceReadout } from './ReferenceReadout';
 import { ShareBreakdown } from './ShareBreakdown';
 import { SwitchRow } from './SwitchRow';
 
 /** The reference of `group`, and the share of it that the calculator's total covers. */
 export function ReferenceCard({ group }: { group: ReferenceGroup }) {
-  const { showCalculatorShare, weightKg } = useSettings();
+  const { showCalculatorShare } = useSettings();
   const changeSettings = useChangeSettings();
   const referenceG = REFERENCE_GRAMS[group];
-  const referenceByWeightG = getReferenceByWeight(group, weightKg);
   const share = useCalculatorShare(referenceG);
   return (
     <View testID="reference-card" style={surfaces.dark}>
@@ -29,14 +24,7 @@ export function ReferenceCard({ group }: { group: ReferenceGroup }) {
         referenceG={referenceG}
         share={share}
       />
-      {referenceByWeightG !== null && (
-        <AppText variant="small" colour="darkSecondary">
-          For your weight, {GRAMS_PER_KG} g per kg is{' '}
-          <AppText variant="small" weight="bold" colour="darkText">
-            {referenceByWeightG} g
-          </AppText>
-        </AppText>
-      )}
+      <ReferenceByWeight group={group} />
       <DarkSection style={styles.share}>
         <SwitchRow
           onDark

@@ -21,25 +21,24 @@ export function ShareBreakdown({ share, referenceG }: Props) {
     <>
       <SegmentedBar segments={segments} referenceG={referenceG} />
       <View style={styles.legend}>
-        {segments.map(({ key, label, proteinG }, index) => (
+        {segments.map(({ key, ...segment }, index) => (
           <LegendRow
             key={key}
-            colour={segmentColours[index]}
-            label={label}
-            proteinG={proteinG}
+            swatchColour={segmentColours[index]}
+            {...segment}
           />
         ))}
         {overG > 0 ? (
           <LegendRow
             bold
-            colour={palette.dark}
+
             label="Over the reference"
             proteinG={overG}
           />
         ) : (
           <LegendRow
             bold
-            colour={palette.darkTrack}
+            swatchColour={palette.darkTrack}
             label="To go"
             proteinG={toGoG}
           />

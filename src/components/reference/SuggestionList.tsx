@@ -16,7 +16,11 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }) {
   const calculatorActions = useCalculatorActions();
 
   const addSuggestion = ({ food, grams }: Suggestion) =>
-    calculatorActions.add(food, grams);
+    calculatorActions.addWithUndo(
+      food,
+      grams,
+      `Added to the calculator: ${food.plainName}`,
+    );
 
   return (
     <View style={styles.list}>

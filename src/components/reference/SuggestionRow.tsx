@@ -33,14 +33,11 @@ export function SuggestionRow({ suggestion, onAdd }: Props) {
       accessibilityHint="Adds this serving to the calculator"
       onPress={() => onAdd(suggestion)}
       food={food}
-      detail={
+      isFavourite={isFavourite}
+      detailStart={describeServing(suggestion)}
+      detailEnd={
         <>
-          {isFavourite && (
-            <>
-              <Icon name="star" size={13} colour="star" />{' '}
-            </>
-          )}
-          {describeServing(suggestion)} adds{' '}
+          adds{' '}
           <AppText variant="small" weight="bold" colour="brand">
             {formatGrams(proteinG)}
           </AppText>

@@ -4,6 +4,7 @@ import { rankSuggestions } from '../../helpers/reference/suggestions.helper';
 import { useCalculator } from '../../hooks/useCalculator';
 import { useCalculatorShare } from '../../hooks/useCalculatorShare';
 import { useFavourites } from '../../hooks/useFavourites';
+import { useSettings } from '../../hooks/useSettings';
 import type { EverydayFood } from '../../types/food.type';
 import type { ReferenceProfile } from '../../types/reference.type';
 import type { EatingStyle } from '../../types/settings.type';
@@ -27,6 +28,7 @@ interface Props {
 /** With the calculator's share switched off, servings are sized against the whole reference. */
 export function SuggestionsCard({ everydayFoods, profile }: Props) {
   const referenceG = REFERENCE_GRAMS[profile.group];
+  const { showCalculatorShare } = useSettings();
   const share = useCalculatorShare(referenceG);
   const calculatorQuery = useCalculator();
   const favouritesQuery = useFavourites();
@@ -41,7 +43,11 @@ export function SuggestionsCard({ everydayFoods, profile }: Props) {
     );
 
   return (
-    <Card title={share ? 'Ways to add the rest' : 'Ways to add protein'}>
+    <Card
+      title={
+        showCalculatorShare ? 'Ways to add the rest' : 'Ways to add protein'
+      }
+    >
       <AppText variant="small" colour="secondary">
         {share && `${formatGrams(share.toGoG)} to go. `}
         {INSTRUCTIONS[profile.eatingStyle]}

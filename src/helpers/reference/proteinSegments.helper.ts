@@ -1,7 +1,7 @@
 import type { FoodAmount } from '../../types/calculation.type';
 import type { ProteinSegment } from '../../types/reference.type';
 import { shortName } from '../foodName.helper';
-import { formatCount, formatWeight } from '../format.helper';
+import { formatCount } from '../format.helper';
 import { scaleTo } from '../nutrients.helper';
 import { sumProtein } from '../reference.helper';
 
@@ -24,7 +24,8 @@ export function splitProteinByFood(
 ): ProteinSegment[] {
   const segments = mergeAmountsByFood(amounts).map(({ food, grams }) => ({
     key: String(food.fdcId),
-    label: `${shortName(food)} · ${formatWeight(grams)}`,
+    label: shortName(food),
+    grams,
     proteinG: scaleTo(food.proteinPer100g, grams),
   }));
   if (segments.length <= maxCount) return segments;

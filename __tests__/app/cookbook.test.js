@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pantry } from '../../src/data/cookbook/pantry';
 import { listGroceryItems } from '../../src/storage/grocery.storage';
 import { writeSettings } from '../../src/storage/settings.storage';
-import { renderApp, settle } from '../support/renderApp';
+import { doublePressControl, pressControl } from '../support/controls';
+import { renderApp } from '../support/renderApp';
 import { connect, launchDatabase } from '../support/sqlite';
 
 const ADD_INGREDIENTS = 'Add ingredients to grocery';
@@ -23,21 +24,6 @@ beforeEach(() =>
     DELETE FROM settings;
   `),
 );
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
-
-/** Delivers two presses in one batch, with no render between them. */
-async function doublePressControl(role, name) {
-  const control = screen.getByRole(role, { name });
-  act(() => {
-    fireEvent.press(control);
-    fireEvent.press(control);
-  });
-  await settle();
-}
 
 const launchApp = () => renderApp({ openDatabase: async () => connection });
 

@@ -1,4 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
+import { loadEnvFile } from './loadEnvFile';
 import { inRepo } from './paths';
 import { runExpo } from './runExpo';
 
@@ -9,6 +10,7 @@ interface ExportMetadata {
 const readJson = <T>(file: string): T =>
   JSON.parse(readFileSync(inRepo('dist', file), 'utf8'));
 
+loadEnvFile();
 runExpo(inRepo(), ['export', '-p', 'android', '-p', 'ios', '--source-maps']);
 
 const { fileMetadata } = readJson<ExportMetadata>('metadata.json');
@@ -22,7 +24,7 @@ for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
   const fromDev = sources.filter(source => source.startsWith('/dev/'));
   if (fromDev.length > 0) {
     throw new Error(
-      `The ${platform} bundle holds files from dev/: ${fromDev.join(', ')}`,
+      `The ${platform} bundle contains files from dev/: ${fromDev.join(', ')}`,
     );
   }
   const megabytes = statSync(inRepo('dist', bundle)).size / 1e6;

@@ -1,8 +1,6 @@
-import { existsSync } from 'node:fs';
+import { loadEnvFile } from './loadEnvFile';
 import { inRepo } from './paths';
 import { runExpo } from './runExpo';
 
-// Expo reads .env only from its project root, which is dev/.
-if (existsSync(inRepo('.env'))) process.loadEnvFile(inRepo('.env'));
-
+loadEnvFile();
 runExpo(inRepo('dev'), ['start', '--web', ...process.argv.slice(2)]);

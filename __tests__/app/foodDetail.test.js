@@ -120,7 +120,7 @@ describe('with a cache entry aged 31 days', () => {
     stallNextRequest();
     await openFood();
     expect(
-      screen.getByText('Updating the copy saved on 5 Jan 2026…'),
+      screen.getByText('Updating the copy saved on 5 Jan 2026'),
     ).toBeOnTheScreen();
     expect(getProteinRow()).toBeOnTheScreen();
   });

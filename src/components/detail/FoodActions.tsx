@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/layout';
+import { getDefaultGrams } from '../../helpers/calculator.helper';
+import { shortName } from '../../helpers/foodName.helper';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCalculatorActions } from '../../hooks/useCalculator';
 import type { Food } from '../../types/food.type';
@@ -8,18 +10,21 @@ import { AddToGroceryButton } from '../lists/AddToGroceryButton';
 
 interface Props {
   food: Food;
-  /** The amount that Calculate adds. If undefined, the calculator uses its default. */
+  /** The amount that Calculate adds. */
   servingGrams?: number;
 }
 
-export function FoodActions({ food, servingGrams }: Props) {
+export function FoodActions({
+  food,
+  servingGrams = getDefaultGrams(food),
+}: Props) {
   const navigation = useAppNavigation();
   const calculator = useCalculatorActions();
 
   function addToCalculator() {
     // Ignores the second press of a double tap.
     if (!navigation.isFocused()) return;
-    calculator.add(food, servingGrams);
+    calculator.addWithUndo(food, servingGrams, `Added ${shortName(food)}`);
     navigation.navigate('Calculator', undefined, { pop: true });
   }
 

@@ -1,7 +1,8 @@
+import { formatDate } from '../../helpers/date.helper';
 import { useFullNutrition } from '../../hooks/useFullNutrition';
+import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Skeleton } from '../Skeleton';
-import { CacheDate } from './CacheDate';
 import { NutrientTable, type ServingSelectionProps } from './NutrientTable';
 import { NutritionErrorNotice } from './NutritionErrorNotice';
 
@@ -13,6 +14,7 @@ export function FullNutrition({ fdcId, ...servingSelection }: Props) {
   const { entry, errorCode, isLoading, retry } = useFullNutrition(fdcId);
   // Offline, a cache entry of any age is a complete result.
   const isOfflineWithEntry = errorCode === 'offline' && entry !== null;
+  const isStale = isLoading || errorCode !== null;
   return (
     <Card testID="full-nutrition" title="Full nutrition">
       {errorCode !== null && !isOfflineWithEntry && (
@@ -21,12 +23,16 @@ export function FullNutrition({ fdcId, ...servingSelection }: Props) {
       {isLoading && !entry && <Skeleton rows={6} height={40} />}
       {entry && (
         <>
-          <CacheDate
-            fetchedAt={entry.fetchedAt}
-            isStale={errorCode !== null}
-            isRefreshing={isLoading}
-          />
+          {isStale && (
+            <AppText variant="small" colour="notice">
+              {isLoading ? 'Updating' : 'Showing'} the copy saved on{' '}
+              {formatDate(entry.fetchedAt)}
+            </AppText>
+          )}
           <NutrientTable record={entry.record} {...servingSelection} />
+          <AppText variant="caption" colour="secondary">
+            From USDA FoodData Central, {formatDate(entry.fetchedAt)}
+          </AppText>
         </>
       )}
     </Card>

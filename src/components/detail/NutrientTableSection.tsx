@@ -64,6 +64,7 @@ export function NutrientTableSection({
             ]}
           >
             <AppText
+              variant={isLargeText ? 'small' : 'body'}
               colour={row.isNested ? 'secondary' : 'text'}
               style={!isLargeText && arrange.fill}
             >

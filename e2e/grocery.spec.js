@@ -7,7 +7,6 @@ import {
   getGroceryRow,
   getGroceryRows,
   launchWithGrocery,
-  openGrocery,
   relaunchOnGrocery,
 } from './support/grocery';
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { addFavourite } from '../../src/storage/favourites.storage';
 import {
   editGroceryItems,
@@ -140,6 +141,14 @@ describe('grocery', () => {
     await openGrocery();
     await typeEggsQuantity('2 boxes');
     expect((await listGroceryItems(db))[0].quantityText).toBe('2 boxes');
+  });
+
+  test('hiding the keyboard closes the quantity input', async () => {
+    await openGrocery();
+    await typeEggsQuantity('12');
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+    await settle();
+    expect(screen.getByLabelText('Quantity for Eggs: 12')).toBeOnTheScreen();
   });
 
   test.each([

@@ -15,7 +15,8 @@ import { SwipeToRemove } from './SwipeToRemove';
 
 export const MIN_ROW_HEIGHT = 60;
 
-/** A longer quantity moves below the label, where it has the row's width. */
+// Beyond either length, the quantity is stacked below the label.
+const MAX_INLINE_LABEL_LENGTH = 45;
 const MAX_INLINE_QUANTITY_LENGTH = 8;
 
 interface Props {
@@ -35,6 +36,7 @@ export const GroceryRow = memo(function GroceryRow({
   const [isEditing, setIsEditing] = useState(false);
   const isStacked =
     useLargeText() ||
+    isLongerThan(item.label, MAX_INLINE_LABEL_LENGTH) ||
     isLongerThan(item.quantityText, MAX_INLINE_QUANTITY_LENGTH);
 
   return (

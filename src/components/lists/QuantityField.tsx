@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { radius, space } from '../../constants/layout';
 import { palette } from '../../constants/palette';
 import { typeScale } from '../../constants/typography';
@@ -45,6 +45,12 @@ export function QuantityInput({
   const [draft, setDraft] = useState<QuantityDraft>({
     text: item.quantityText,
   });
+
+  // Android's back button hides the keyboard without emitting `blur`.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', onClose);
+    return () => subscription.remove();
+  }, [onClose]);
 
   async function handleChangeText(text: string) {
     const newDraft = limitQuantityEdit(draft.text, text);

@@ -84,3 +84,33 @@ test('the picker lists favourites before everyday foods', async ({ page }) => {
     /Favourites.*cotija.*Everyday foods.*Chicken breast/is,
   );
 });
+
+test('scrolling reaches the oldest of 100 saved calculations', async ({
+  page,
+}) => {
+  await launch(page);
+  await runSql(
+    page,
+    `INSERT INTO calculations
+     SELECT value, value, ?, '2026-03-01T12:00:00.000Z' FROM json_each(?)`,
+    [
+      JSON.stringify([{ foodId: COTIJA_ID, name: 'Cotija', grams: 100 }]),
+      JSON.stringify(
+        Array.from({ length: 100 }, (_, index) => `Meal ${index + 1}`),
+      ),
+    ],
+  );
+  await launchCalculator(page);
+  await tapButton(page, 'Saved');
+  await expect
+    .poll(
+      async () => {
+        await page
+          .getByTestId('saved-calculations')
+          .evaluate(list => (list.scrollTop += 600));
+        return page.getByText('Meal 1', { exact: true }).count();
+      },
+      { intervals: [100] },
+    )
+    .toBe(1);
+});

@@ -90,6 +90,12 @@ describe('saved calculations', () => {
     expect(summaries.map(({ id }) => id)).toEqual(['2026', '2025', '2024']);
   });
 
+  test('are paged by offset and limit', async () => {
+    await insertCalculations(db, 5);
+    const summaries = await listCalculations(db, { offset: 2, limit: 2 });
+    expect(summaries.map(({ name }) => name)).toEqual(['Meal 3', 'Meal 2']);
+  });
+
   test('reject the 101st', async () => {
     await insertCalculations(db, 100);
     expect(await insertCalculation(db, createCalculation())).toBe(false);

@@ -1,4 +1,4 @@
-import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, usePrefetchQuery } from '@tanstack/react-query';
 import { useAppParts } from '../context/AppPartsContext';
 import { getFavouritesQuery } from './useFavourites';
 import { everydayFoodsQuery } from './useFoods';
@@ -10,5 +10,8 @@ export function useCalculatorPrefetch() {
   usePrefetchQuery(getFavouritesQuery(db));
   usePrefetchQuery(everydayFoodsQuery(db));
   // An active observer also refetches the list after each save.
-  useQuery({ ...getSavedCalculationsQuery(db), notifyOnChangeProps: [] });
+  useInfiniteQuery({
+    ...getSavedCalculationsQuery(db),
+    notifyOnChangeProps: [],
+  });
 }

@@ -1,15 +1,18 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useAppParts } from '../context/AppPartsContext';
-import { useToast } from '../context/ToastContext';
 import { SAVED_LIMIT_MESSAGE } from '../helpers/savedCalculation.helper';
 import {
   countCalculations,
   deleteCalculation,
   insertCalculation,
   listCalculations,
-  readCalculation,
 } from '../storage/calculations.storage';
 import type {
   Calculation,
@@ -17,25 +20,27 @@ import type {
   SavedLine,
 } from '../types/calculation.type';
 import type { Sql } from '../types/database.type';
-import { shareRowsByKey } from './shareRowsByKey';
-import { useAppNavigation } from './useAppNavigation';
-import { useCalculatorActions } from './useCalculator';
 import { useStoredWrite } from './useStoredWrite';
 import { useUndoOffer } from './useUndoOffer';
 
 const SAVED_KEY = ['calculations'];
+const PAGE_SIZE = 10;
 
 type SaveResult = 'saved' | 'limitReached' | 'failed';
 
 export const getSavedCalculationsQuery = (db: Sql) =>
-  queryOptions({
+  infiniteQueryOptions({
     queryKey: SAVED_KEY,
-    queryFn: () => listCalculations(db),
-    structuralSharing: shareRowsByKey<CalculationSummary>('id'),
+    initialPageParam: 0,
+    queryFn: ({ pageParam }) =>
+      listCalculations(db, { offset: pageParam, limit: PAGE_SIZE }),
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.length === PAGE_SIZE ? pages.flat().length : null,
+    select: data => data.pages.flat(),
   });
 
 export const useSavedCalculations = () =>
-  useQuery(getSavedCalculationsQuery(useAppParts().db));
+  useInfiniteQuery(getSavedCalculationsQuery(useAppParts().db));
 
 /** The number of saved calculations, without reading their lines. */
 export function useSavedCalculationCount() {
@@ -48,7 +53,7 @@ export function useSavedCalculationCount() {
 
 export function useSavedCalculationActions() {
   const { clock } = useAppParts();
-  const write = useStoredWrite<CalculationSummary[]>(SAVED_KEY);
+  const write = useStoredWrite<InfiniteData<CalculationSummary[]>>(SAVED_KEY);
   const offerUndo = useUndoOffer();
 
   return useMemo(() => {
@@ -78,7 +83,12 @@ export function useSavedCalculationActions() {
     async function removeCalculation(id: string) {
       const outcome = await write(
         db => deleteCalculation(db, id),
-        summaries => summaries.filter(summary => summary.id !== id),
+        data => ({
+          ...data,
+          pages: data.pages.map(page =>
+            page.filter(summary => summary.id !== id),
+          ),
+        }),
       );
       if (!outcome.ok || outcome.result === null) return;
       const deleted = outcome.result;
@@ -87,29 +97,4 @@ export function useSavedCalculationActions() {
 
     return { saveCalculation, removeCalculation };
   }, [clock, offerUndo, write]);
-}
-
-/** Returns a callback that loads a saved calculation into the calculator and navigates there. */
-export function useOpenCalculation() {
-  const { db } = useAppParts();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
-  const { replaceLines } = useCalculatorActions();
-
-  return useCallback(
-    async (id: string) => {
-      const calculation = await readCalculation(db, id).catch(() => null);
-      if (calculation === null) {
-        showToast({
-          message: "Couldn't open that calculation. Please try again.",
-          failure: true,
-        });
-        return;
-      }
-      const { lines, name } = calculation;
-      if (await replaceLines(lines, `Opened “${name}”`))
-        navigation.popTo('Calculator');
-    },
-    [db, navigation, replaceLines, showToast],
-  );
 }

@@ -1,15 +1,11 @@
 import { Button } from '../components/Button';
 import { SavedCalculationList } from '../components/calculator/SavedCalculationList';
 import { DetailHeader } from '../components/DetailHeader';
-import { Loaded } from '../components/Loaded';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollingBody } from '../components/ScrollingBody';
 import { StateMessage } from '../components/StateMessage';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import {
-  useOpenCalculation,
-  useSavedCalculations,
-} from '../hooks/useSavedCalculations';
+import { useOpenCalculation } from '../hooks/useOpenCalculation';
 
 function EmptyState() {
   const navigation = useAppNavigation();
@@ -34,18 +30,10 @@ export function SavedCalculationsScreen() {
   return (
     <ScreenFrame>
       <DetailHeader title="Saved calculations" />
-      <Loaded query={useSavedCalculations()}>
-        {calculations =>
-          calculations.length === 0 ? (
-            <EmptyState />
-          ) : (
-            <SavedCalculationList
-              calculations={calculations}
-              onOpen={openCalculation}
-            />
-          )
-        }
-      </Loaded>
+      <SavedCalculationList
+        emptyState={<EmptyState />}
+        onOpen={openCalculation}
+      />
     </ScreenFrame>
   );
 }

@@ -17,25 +17,30 @@ interface SummaryRecord extends Omit<CalculationSummary, 'mainFood'> {
   mainFoodId: number;
 }
 
-/** Newest first. Totals are aggregated in SQL because the list can reference 10,000 lines. */
+/** Returns one page of summaries, newest first. Only that page's lines are read. */
 export async function listCalculations(
   sql: Sql,
+  { offset = 0, limit = MAX_SAVED_CALCULATIONS } = {},
 ): Promise<CalculationSummary[]> {
-  // Beside max(), SQLite takes a bare column from the row that has the maximum.
+  // With a max() aggregate, SQLite takes `fdcId` from the row that has the maximum.
   const records = await sql.all<SummaryRecord>(
-    `SELECT id, name, createdAt, lineCount, missingFoodCount, proteinG, mainFoodId
-     FROM calculations JOIN (
-       SELECT calculationRowId, count(*) AS lineCount, sum(protein IS NULL) AS missingFoodCount,
-         total(protein) AS proteinG, max(protein), foodId AS mainFoodId
-       FROM (
-         SELECT c.rowid AS calculationRowId, fdcId AS foodId,
-           proteinPer100g * (value ->> 'grams') / 100 AS protein
-         FROM calculations c, json_each(c.lines)
-         LEFT JOIN catalogue_foods ON fdcId = value ->> 'foodId'
-       )
-       GROUP BY calculationRowId
-     ) ON calculationRowId = calculations.rowid
-     ORDER BY createdAt DESC, calculationRowId DESC`,
+    `WITH page AS (
+       SELECT rowid AS sequence, * FROM calculations
+       ORDER BY createdAt DESC, rowid DESC LIMIT ? OFFSET ?
+     ), page_lines AS (
+       SELECT sequence, page.id, page.name, createdAt, fdcId,
+         proteinPer100g * (value ->> 'grams') / 100 AS protein
+       FROM page, json_each(page.lines)
+       LEFT JOIN catalogue_foods ON fdcId = value ->> 'foodId'
+     ), summaries AS (
+       SELECT sequence, id, name, createdAt, count(*) AS lineCount,
+         sum(protein IS NULL) AS missingFoodCount, total(protein) AS proteinG,
+         max(protein), fdcId AS mainFoodId
+       FROM page_lines GROUP BY sequence
+     )
+     SELECT id, name, createdAt, lineCount, missingFoodCount, proteinG, mainFoodId
+     FROM summaries ORDER BY createdAt DESC, sequence DESC`,
+    [limit, offset],
   );
   const foods = await foodsById(
     sql,

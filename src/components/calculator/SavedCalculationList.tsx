@@ -1,31 +1,49 @@
 import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSavedCalculationActions } from '../../hooks/useSavedCalculations';
-import type { CalculationSummary } from '../../types/calculation.type';
+import {
+  useSavedCalculationActions,
+  useSavedCalculations,
+} from '../../hooks/useSavedCalculations';
+import { Loaded } from '../Loaded';
 import { rowListProps, rowSpacing } from '../rowList';
 import { SavedCalculationRow } from './SavedCalculationRow';
 
 interface Props {
-  calculations: CalculationSummary[];
+  emptyState?: ReactElement;
   onOpen?(id: string): void;
 }
 
-export function SavedCalculationList({ calculations, onOpen }: Props) {
+export function SavedCalculationList({ emptyState, onOpen }: Props) {
+  const query = useSavedCalculations();
   const { removeCalculation } = useSavedCalculationActions();
+
+  function loadNextPage() {
+    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
+  }
+
   return (
-    <FlashList
-      {...rowListProps}
-      data={calculations}
-      keyExtractor={calculation => calculation.id}
-      renderItem={({ item }) => (
-        <View style={rowSpacing}>
-          <SavedCalculationRow
-            calculation={item}
-            onOpen={onOpen}
-            onDelete={removeCalculation}
-          />
-        </View>
+    <Loaded query={query}>
+      {calculations => (
+        <FlashList
+          {...rowListProps}
+          testID="saved-calculations"
+          data={calculations}
+          keyExtractor={calculation => calculation.id}
+          renderItem={({ item }) => (
+            <View style={rowSpacing}>
+              <SavedCalculationRow
+                calculation={item}
+                onOpen={onOpen}
+                onDelete={removeCalculation}
+              />
+            </View>
+          )}
+          ListEmptyComponent={emptyState}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={2}
+        />
       )}
-    />
+    </Loaded>
   );
 }

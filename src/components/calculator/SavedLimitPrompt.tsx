@@ -4,29 +4,25 @@ import {
   MAX_SAVED_CALCULATIONS,
   SAVED_LIMIT_MESSAGE,
 } from '../../helpers/savedCalculation.helper';
-import { useSavedCalculations } from '../../hooks/useSavedCalculations';
+import { useSavedCalculationCount } from '../../hooks/useSavedCalculations';
 import { Button } from '../Button';
-import { Loaded } from '../Loaded';
 import { Notice } from '../Notice';
 import { SavedCalculationList } from './SavedCalculationList';
 
 /** Lists saved calculations for deletion, and offers `onSave` once the count is below the limit. */
 export function SavedLimitPrompt({ onSave }: { onSave(): void }) {
+  const savedCount = useSavedCalculationCount().data ?? MAX_SAVED_CALCULATIONS;
   return (
-    <Loaded query={useSavedCalculations()}>
-      {calculations => (
-        <>
-          <View style={styles.prompt}>
-            {calculations.length < MAX_SAVED_CALCULATIONS ? (
-              <Button label="Save calculation" onPress={onSave} />
-            ) : (
-              <Notice>{SAVED_LIMIT_MESSAGE}</Notice>
-            )}
-          </View>
-          <SavedCalculationList calculations={calculations} />
-        </>
-      )}
-    </Loaded>
+    <>
+      <View style={styles.prompt}>
+        {savedCount < MAX_SAVED_CALCULATIONS ? (
+          <Button label="Save calculation" onPress={onSave} />
+        ) : (
+          <Notice>{SAVED_LIMIT_MESSAGE}</Notice>
+        )}
+      </View>
+      <SavedCalculationList />
+    </>
   );
 }
 

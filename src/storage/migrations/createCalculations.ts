@@ -13,4 +13,6 @@ export const createCalculations = `
     lines TEXT NOT NULL,
     createdAt TEXT NOT NULL
   ) STRICT;
+
+  CREATE INDEX calculations_by_date ON calculations (createdAt);
 `;

@@ -60,10 +60,9 @@ export function ExampleDayCard({ everydayFoods, profile }: Props) {
         onChange={eatingStyle => changeSettings({ eatingStyle })}
       />
       <View>
-        {servings.map(({ food, mealName, ...serving }) => (
+        {servings.map(({ food, mealName, ...serving }, index) => (
           <ServingRow
-            key={food.fdcId}
-            testID={`example-serving-${food.fdcId}`}
+            key={index}
             aria-label={`${food.plainName}, ${mealName}, ${describeServingProtein(food, serving)}`}
             onPress={() => openFood(food)}
             food={food}

@@ -19,14 +19,15 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }) {
     calculatorActions.addWithUndo(
       food,
       grams,
-      `Added to the calculator: ${food.plainName}`,
+      `Added ${food.plainName} to the calculator`,
     );
 
   return (
     <View style={styles.list}>
-      {getSuggestionPage(suggestions, pageIndex).map(suggestion => (
+      {getSuggestionPage(suggestions, pageIndex).map((suggestion, index) => (
         <SuggestionRow
-          key={suggestion.food.fdcId}
+          // An index key keeps the tapped row mounted, so it retains accessibility focus.
+          key={index}
           suggestion={suggestion}
           onAdd={addSuggestion}
         />

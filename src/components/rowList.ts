@@ -17,3 +17,14 @@ export const rowListProps = {
   // Holding the visible row in place would leave new results scrolled down.
   maintainVisibleContentPosition: { disabled: true },
 } as const;
+
+/**
+ * The FlatList equivalent, for a list that mounts in response to a tap. FlatList
+ * renders its first rows in one pass, where FlashList measures in several.
+ */
+export const flatRowListProps = {
+  contentContainerStyle: rowListProps.contentContainerStyle,
+  keyboardShouldPersistTaps: rowListProps.keyboardShouldPersistTaps,
+  onScrollBeginDrag: rowListProps.onScrollBeginDrag,
+  windowSize: 7,
+};

@@ -2,7 +2,6 @@ import { Button } from '../components/Button';
 import { SavedCalculationList } from '../components/calculator/SavedCalculationList';
 import { DetailHeader } from '../components/DetailHeader';
 import { ScreenFrame } from '../components/ScreenFrame';
-import { ScrollingBody } from '../components/ScrollingBody';
 import { StateMessage } from '../components/StateMessage';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useOpenCalculation } from '../hooks/useOpenCalculation';
@@ -10,18 +9,16 @@ import { useOpenCalculation } from '../hooks/useOpenCalculation';
 function EmptyState() {
   const navigation = useAppNavigation();
   return (
-    <ScrollingBody>
-      <StateMessage
-        icon="bookmark-outline"
-        title="Nothing saved yet"
-        detail="Add foods in the calculator, then tap Save to keep them here."
-      >
-        <Button
-          label="Go to the calculator"
-          onPress={() => navigation.popTo('Calculator')}
-        />
-      </StateMessage>
-    </ScrollingBody>
+    <StateMessage
+      icon="bookmark-outline"
+      title="Nothing saved yet"
+      detail="Add foods in the calculator, then tap Save to keep them here."
+    >
+      <Button
+        label="Go to the calculator"
+        onPress={() => navigation.popTo('Calculator')}
+      />
+    </StateMessage>
   );
 }
 

@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import {
   useSavedCalculationActions,
   useSavedCalculations,
 } from '../../hooks/useSavedCalculations';
 import { Loaded } from '../Loaded';
-import { rowListProps, rowSpacing } from '../rowList';
+import { flatRowListProps, rowSpacing } from '../rowList';
 import { SavedCalculationRow } from './SavedCalculationRow';
 
 interface Props {
@@ -25,11 +24,10 @@ export function SavedCalculationList({ emptyState, onOpen }: Props) {
   return (
     <Loaded query={query}>
       {calculations => (
-        <FlashList
-          {...rowListProps}
+        <FlatList
+          {...flatRowListProps}
           testID="saved-calculations"
           data={calculations}
-          keyExtractor={calculation => calculation.id}
           renderItem={({ item }) => (
             <View style={rowSpacing}>
               <SavedCalculationRow

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/layout';
 import { useFavourites } from '../../hooks/useFavourites';
 import { useEverydayFoods } from '../../hooks/useFoods';
@@ -8,7 +7,7 @@ import type { Food } from '../../types/food.type';
 import type { Favourite } from '../../types/lists.type';
 import { AppText } from '../AppText';
 import { Loaded } from '../Loaded';
-import { rowListProps, rowSpacing } from '../rowList';
+import { flatRowListProps, rowSpacing } from '../rowList';
 import { FoodRow } from './FoodRow';
 
 /** A string item is a section title. */
@@ -73,11 +72,11 @@ export const PickerStarters = memo(function PickerStarters({
       {favourites => (
         <Loaded query={everydayQuery}>
           {everydayFoods => (
-            <FlashList
-              {...rowListProps}
+            <FlatList
+              {...flatRowListProps}
               data={createItems(favourites, everydayFoods)}
               keyExtractor={getItemKey}
-              getItemType={item => typeof item}
+
               renderItem={renderItem}
             />
           )}

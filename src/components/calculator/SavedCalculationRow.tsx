@@ -1,9 +1,9 @@
-import { format } from 'date-fns/format';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/layout';
 import { arrange, surfaces } from '../../constants/surfaces';
 import { describeExclusions } from '../../helpers/calculator.helper';
+import { formatDate } from '../../helpers/date.helper';
 import { formatCount } from '../../helpers/format.helper';
 import type { CalculationSummary } from '../../types/calculation.type';
 import { AppText } from '../AppText';
@@ -26,7 +26,7 @@ function Summary({ calculation }: { calculation: CalculationSummary }) {
         <AppText weight="semibold">{name}</AppText>
         <ProteinAmount proteinG={proteinG} />
         <AppText variant="caption" colour="secondary">
-          {formatCount(lineCount, 'food')} · {format(createdAt, 'd MMM yyyy')}
+          {formatCount(lineCount, 'food')} · {formatDate(createdAt)}
         </AppText>
         {exclusions !== null && (
           <AppText variant="caption" colour="notice">

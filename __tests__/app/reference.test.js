@@ -109,6 +109,15 @@ describe('suggestions', () => {
     expect(await readLineNames(db)).toEqual([EGG.name]);
   });
 
+  test('a row keeps its food when the list is re-ranked', async () => {
+    const db = await launchReference({ settings: MAN });
+    const lentilsRow = screen.getByRole('button', { name: /^Add Lentils/ });
+    await pressButton(/^Add Chicken breast/);
+    fireEvent.press(lentilsRow);
+    await settle();
+    expect(await readLineNames(db)).toEqual([CHICKEN.name, 'Lentils, cooked']);
+  });
+
   test('a full calculator rejects the food with a message', async () => {
     const db = await launchReference({
       foods: Array(100).fill(OLIVE_OIL),

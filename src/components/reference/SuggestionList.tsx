@@ -24,10 +24,10 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }) {
 
   return (
     <View style={styles.list}>
-      {getSuggestionPage(suggestions, pageIndex).map((suggestion, index) => (
+      {getSuggestionPage(suggestions, pageIndex).map(suggestion => (
         <SuggestionRow
-          // An index key keeps the tapped row mounted, so it retains accessibility focus.
-          key={index}
+          // With an index key, a press that spans a re-ranking would add a different food.
+          key={suggestion.food.fdcId}
           suggestion={suggestion}
           onAdd={addSuggestion}
         />

@@ -29,12 +29,9 @@
         overflow: hidden;
       }
       /* As on a phone, a covered screen or tab keeps its layout and takes no focus.
-         With display: none, a list would measure nothing and lose its place. */
-      #root
-        [aria-hidden='true']:is(
-          [style*='display: none'],
-          [style*='z-index: -1']
-        ) {
+         With display: none, a list would measure nothing and lose its scroll offset. */
+      #root [aria-hidden='true'][style*='display: none'],
+      #root [style*='z-index: -1'] > [aria-hidden='true'] {
         display: flex !important;
         visibility: hidden;
       }

@@ -5,6 +5,7 @@ import {
   editGroceryItems,
   listGroceryItems,
 } from '../../src/storage/grocery.storage';
+import { pressControl } from '../support/controls';
 import { buildItem, getLabels } from '../support/grocery';
 import { renderApp, settle } from '../support/renderApp';
 import { connect, launchDatabase } from '../support/sqlite';
@@ -32,11 +33,6 @@ const getRenderedLabels = () =>
   screen
     .queryAllByRole('checkbox')
     .map(checkbox => checkbox.props.accessibilityLabel);
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
 
 async function performAction(element, actionName) {
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { readLines } from '../../src/storage/calculatorLines.storage';
+import { pressControl } from '../support/controls';
 import {
   failNextWrite,
   launchTool,
@@ -22,11 +23,6 @@ async function launchReference(userData) {
   const db = await seedUserData(userData);
   await launchTool('Daily protein reference');
   return db;
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
 }
 
 describe('the choice', () => {

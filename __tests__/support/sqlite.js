@@ -27,14 +27,14 @@ export const launchDatabase = (
   catalogue = catalogueWith(),
 ) => prepareDatabase({ openDatabase: async () => connection, catalogue });
 
-/** The definitions and rows of the tables that `wanted` accepts by name. */
-export async function dumpTables(connection, wanted = () => true) {
+/** The definitions and rows of the tables that `includesTable` accepts by name. */
+export async function dumpTables(connection, includesTable = () => true) {
   const objects = await connection.getAllAsync(
     'SELECT type, name, tbl_name, sql FROM sqlite_schema ORDER BY name',
   );
   const dump = {};
   for (const { type, name, tbl_name: table, sql } of objects) {
-    if (!wanted(table)) continue;
+    if (!includesTable(table)) continue;
     dump[name] = {
       sql,
       rows:
@@ -47,3 +47,6 @@ export async function dumpTables(connection, wanted = () => true) {
 }
 
 export const isBundled = table => table.startsWith('catalogue_');
+
+export const dumpUserTables = connection =>
+  dumpTables(connection, table => !isBundled(table));

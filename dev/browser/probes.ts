@@ -1,20 +1,24 @@
 import { bandOf } from '../../src/helpers/band.helper';
 import { NO_FILTERS } from '../../src/helpers/search/foodFilter.helper';
 import { sortByProtein } from '../../src/helpers/search/foodIndex.helper';
+import { lookUpFoods } from '../../src/helpers/search/foodSearch.helper';
 import { readFoodIndex } from '../../src/storage/catalogue/foodIndex.storage';
-import { searchFoods } from '../../src/storage/foodSearch.storage';
+import { foodsAtRanks } from '../../src/storage/foods.storage';
+import { PAGE_SIZE, searchFoods } from '../../src/storage/foodSearch.storage';
 import { queuedDatabase } from '../../src/storage/queuedDatabase';
 import type { Catalogue } from '../../src/types/catalogue.type';
 import type { Sql, SqlConnection } from '../../src/types/database.type';
 import type { UsdaFood } from '../../src/types/food.type';
 
 declare global {
+  /** The mean duration of reading the first or last `PAGE_SIZE` foods of the unfiltered list. */
+  var timePageRead: (position: 'first' | 'last') => Promise<number>;
   /** Runs SQL on the preview's database. */
   var previewSql: Sql['all'];
-  /** The mean time of the app's search, and of the common way, over the same texts. */
-  var raceSearches: (
+  /** Mean durations over `texts`: the index lookup, the lookup plus its first page from SQLite, and a full scan. */
+  var compareSearches: (
     texts: string[],
-  ) => Promise<{ oursMs: number; commonMs: number }>;
+  ) => Promise<{ lookupMs: number; withFirstPageMs: number; scanMs: number }>;
 }
 
 /** The common way: strip accents from every name and scan it on each search, then sort. */
@@ -31,10 +35,13 @@ function searchByScanning(foods: UsdaFood[], text: string) {
   });
   const counts = { high26: 0, mid10: 0, low5: 0, veryLow: 0 };
   for (const food of found) counts[bandOf(food.proteinPer100g)]++;
-  return { counts, firstPage: sortByProtein(found).slice(0, 50) };
+  return { counts, firstPage: sortByProtein(found).slice(0, PAGE_SIZE) };
 }
 
-async function meanMs<Input>(inputs: Input[], work: (input: Input) => unknown) {
+async function measureMeanMs<Input>(
+  inputs: Input[],
+  work: (input: Input) => unknown,
+) {
   const start = performance.now();
   for (const input of inputs) await work(input);
   return (performance.now() - start) / inputs.length;
@@ -44,14 +51,27 @@ async function meanMs<Input>(inputs: Input[], work: (input: Input) => unknown) {
 export function installProbes(connection: SqlConnection, catalogue: Catalogue) {
   const db = queuedDatabase(connection);
   globalThis.previewSql = db.all;
-  globalThis.raceSearches = async texts => {
+  globalThis.timePageRead = async position => {
+    const { ranks } = lookUpFoods(await readFoodIndex(db), '', NO_FILTERS);
+    const pageRanks =
+      position === 'first'
+        ? ranks.slice(0, PAGE_SIZE)
+        : ranks.slice(-PAGE_SIZE);
+    return measureMeanMs(Array(20).fill(pageRanks), page =>
+      foodsAtRanks(db, page),
+    );
+  };
+  globalThis.compareSearches = async texts => {
     const { foods } = await catalogue.load();
     const index = await readFoodIndex(db);
     return {
-      oursMs: await meanMs(texts, text =>
+      lookupMs: await measureMeanMs(texts, text =>
+        lookUpFoods(index, text, NO_FILTERS),
+      ),
+      withFirstPageMs: await measureMeanMs(texts, text =>
         searchFoods(db, async () => index, text, NO_FILTERS),
       ),
-      commonMs: await meanMs(texts, text => searchByScanning(foods, text)),
+      scanMs: await measureMeanMs(texts, text => searchByScanning(foods, text)),
     };
   };
 }

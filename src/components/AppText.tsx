@@ -28,12 +28,18 @@ export function AppText({
         weight && styles[weight],
         align && styles[align],
         tabular && styles.tabular,
-        { color: palette[colour] },
+        colourStyles[colour],
         style,
       ]}
     />
   );
 }
+
+const colourStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(palette).map(([role, color]) => [role, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   regular: { fontFamily: typefaces.regular },

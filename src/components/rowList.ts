@@ -16,6 +16,8 @@ export const rowListProps = {
   onScrollBeginDrag: () => Keyboard.dismiss(),
   // Holding the visible row in place would leave new results scrolled down.
   maintainVisibleContentPosition: { disabled: true },
+  // The default on phones, set explicitly so that every platform mounts the same rows.
+  drawDistance: 250,
 } as const;
 
 /**

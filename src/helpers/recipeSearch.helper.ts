@@ -5,7 +5,7 @@ import { shortName } from './foodName.helper';
 import { listFoodAmounts } from './recipe.helper';
 import { suggestSpelling } from './search/spelling.helper';
 import { buildWordIndex } from './search/wordIndex.helper';
-import { matchEntries, otherNamesSearched } from './search/wordSearch.helper';
+import { searchEntries } from './search/wordSearch.helper';
 
 const DIET_KEYWORDS: Record<Diet, string[]> = {
   meat: ['meat'],
@@ -42,11 +42,11 @@ export function searchRecipes(
   index: WordIndex,
   text: string,
 ): RecipeSearchResult {
-  const matchFlags = matchEntries(index, text);
-  const matches = recipes.filter((_, recipeIndex) => matchFlags[recipeIndex]);
+  const { entries, otherNames } = searchEntries(index, text);
+  const matches = entries.map(recipeIndex => recipes[recipeIndex]);
   return {
     matches,
-    otherNames: otherNamesSearched(index, text),
+    otherNames,
     suggestion: matches.length === 0 ? suggestSpelling(index, text) : null,
   };
 }

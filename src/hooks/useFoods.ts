@@ -24,7 +24,7 @@ export function useFoodGroups() {
   });
 }
 
-export const everydayFoodsQuery = (db: Sql) =>
+export const getEverydayFoodsQuery = (db: Sql) =>
   queryOptions({
     queryKey: ['everydayFoods'],
     queryFn: () => listEverydayFoods(db),
@@ -32,4 +32,4 @@ export const everydayFoodsQuery = (db: Sql) =>
   });
 
 export const useEverydayFoods = () =>
-  useQuery(everydayFoodsQuery(useAppParts().db));
+  useQuery(getEverydayFoodsQuery(useAppParts().db));

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useAppParts } from '../context/AppPartsContext';
 import { listPlanDays } from '../storage/plan.storage';
 import type { PlanDay } from '../types/plan.type';
-import { createRecipesQuery } from './useRecipes';
+import { getRecipesQuery } from './useRecipes';
 import { useChangeSettings, useSettings } from './useSettings';
 
 export function usePlan() {
@@ -10,7 +10,7 @@ export function usePlan() {
   return useQuery({
     queryKey: ['plan'],
     queryFn: async ({ client }) =>
-      listPlanDays(db, await client.fetchQuery(createRecipesQuery(db))),
+      listPlanDays(db, await client.fetchQuery(getRecipesQuery(db))),
     gcTime: Infinity,
   });
 }

@@ -9,19 +9,19 @@ import { listRecipes } from '../storage/recipes.storage';
 import type { Sql } from '../types/database.type';
 import type { Recipe } from '../types/recipe.type';
 
-export const createRecipesQuery = (db: Sql) =>
+export const getRecipesQuery = (db: Sql) =>
   queryOptions({
     queryKey: ['recipes'],
     queryFn: () => listRecipes(db),
     gcTime: Infinity,
   });
 
-export const useRecipes = () => useQuery(createRecipesQuery(useAppParts().db));
+export const useRecipes = () => useQuery(getRecipesQuery(useAppParts().db));
 
 /** Selects one recipe from the cached list. The data is null for an unknown `recipeId`. */
 export const useRecipe = (recipeId: number) =>
   useQuery({
-    ...createRecipesQuery(useAppParts().db),
+    ...getRecipesQuery(useAppParts().db),
     select: recipes => recipes.find(({ id }) => id === recipeId) ?? null,
   });
 

@@ -11,11 +11,11 @@ import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollingBody } from '../components/ScrollingBody';
 import { getReferenceGroup } from '../helpers/reference.helper';
 import { useEverydayFoods } from '../hooks/useFoods';
-import { useReferencePrefetch } from '../hooks/useReferencePrefetch';
+import { useFoodChoicesPrefetch } from '../hooks/useFoodChoicesPrefetch';
 import { useSettings } from '../hooks/useSettings';
 
 export function DailyReferenceScreen() {
-  useReferencePrefetch();
+  useFoodChoicesPrefetch();
   const settings = useSettings();
   const everydayFoodsQuery = useEverydayFoods();
   const group = getReferenceGroup(settings);

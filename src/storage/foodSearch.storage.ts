@@ -10,12 +10,12 @@ import type {
 import { readBandCounts } from './catalogue/foodIndex.storage';
 import { foodsAtRanks } from './foods.storage';
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 
 export const ranksOfPage = (ranks: number[], page: number) =>
   ranks.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE);
 
-async function everyFood(sql: Sql): Promise<FoodLookup> {
+async function lookUpAllFoods(sql: Sql): Promise<FoodLookup> {
   const counts = await readBandCounts(sql);
   const ranks = new Array<number>(counts.all).fill(0).map((_, rank) => rank);
   return { ranks, counts, everydayRanks: [], otherNames: [], suggestion: null };
@@ -31,17 +31,19 @@ export async function searchFoods(
   const { everydayRanks, ...lookup } =
     text !== '' || hasFilters(filters)
       ? lookUpFoods(await loadIndex(), text, filters)
-      : await everyFood(sql);
+      : await lookUpAllFoods(sql);
 
-  // One read serves both the first page and the strip. It answers in rank order.
+  // One read serves both the first page and the strip. Its rows are in rank order.
   const pageRanks = ranksOfPage(lookup.ranks, 0);
-  const wanted = [...new Set([...pageRanks, ...everydayRanks])].sort(
+  const requiredRanks = [...new Set([...pageRanks, ...everydayRanks])].sort(
     (a, b) => a - b,
   );
-  const foods = await foodsAtRanks(sql, wanted);
+  const foods = await foodsAtRanks(sql, requiredRanks);
   return {
     ...lookup,
     firstPage: foods.slice(0, pageRanks.length),
-    everydayMatches: everydayRanks.map(rank => foods[wanted.indexOf(rank)]),
+    everydayMatches: everydayRanks.map(
+      rank => foods[requiredRanks.indexOf(rank)],
+    ),
   };
 }

@@ -13,6 +13,8 @@ export type BandCounts = Record<Band | 'all', number>;
 /** An inverted index over `size` entries, numbered from 0. */
 export interface WordIndex {
   size: number;
+  /** The distinct words. A word's id is its index here. */
+  vocabulary: string[];
   wordIds: Map<string, number>;
   /** The postings of word `n` run from `offsets[n]` up to `offsets[n + 1]`. */
   offsets: Uint32Array;

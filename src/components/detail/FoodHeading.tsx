@@ -16,7 +16,7 @@ export function FoodHeading({ food }: { food: Food }) {
         <AppText role="heading" variant="heading">
           {food.name}
         </AppText>
-        <FoodTags food={food} />
+        <FoodTags groupName={food.groupName} band={food.band} />
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { BAND_ORDER, BANDS } from '../../helpers/band.helper';
 import { formatCount, formatNumber } from '../../helpers/format.helper';
 import type { Band } from '../../types/food.type';
@@ -10,7 +11,11 @@ interface Props {
   onChange(change: { band: Band | null }): void;
 }
 
-export function BandFilter({ band, counts, onChange }: Props) {
+export const BandFilter = memo(function BandFilter({
+  band,
+  counts,
+  onChange,
+}: Props) {
   const choices = [null, ...BAND_ORDER].map(value => {
     const range = value ? BANDS[value].range : 'All';
     const count = counts?.[value ?? 'all'];
@@ -30,4 +35,4 @@ export function BandFilter({ band, counts, onChange }: Props) {
       onChange={chosen => onChange({ band: chosen })}
     />
   );
-}
+});

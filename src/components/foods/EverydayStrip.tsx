@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   strip: { gap: space.sm, paddingTop: space.xs },
   card: {
     minWidth: 132,
-    maxWidth: 176,
+    maxWidth: 160,
     gap: 2,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { foodImages } from '../../assets/images/foods';
 import { radius } from '../../constants/layout';
@@ -20,13 +21,16 @@ export function FoodEmoji({ picture, size = 20 }: Props) {
 }
 
 /** A food's emoji on a pale tile. */
-export function FoodPicture({ picture, size = 44 }: Props) {
+export const FoodPicture = memo(function FoodPicture({
+  picture,
+  size = 44,
+}: Props) {
   return (
     <View style={[styles.tile, { width: size, height: size }]}>
       <FoodEmoji picture={picture} size={Math.round(size * 0.66)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

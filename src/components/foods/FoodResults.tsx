@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { FoodSearch } from '../../hooks/useFoodSearch';
@@ -17,7 +17,8 @@ import { FoodRow } from './FoodRow';
 import { NoFoods } from './NoFoods';
 
 const AnimatedList = Animated.createAnimatedComponent(FlashList<Food>);
-const keyOf = (food: Food) => String(food.fdcId);
+const FIRST_PASS_ROW_COUNT = 6;
+const getKey = (food: Food) => String(food.fdcId);
 
 interface Props extends Pick<
   FlashListProps<Food>,
@@ -33,6 +34,9 @@ export function FoodResults({ search, onPick, onSearch, ...listProps }: Props) {
   const { result, foods, loadMore, isError, retry } = search;
   const list = useRef<FlashListRef<Food>>(null);
 
+  // A new result renders its visible rows first, and the rest in a deferred pass.
+  const isFirstPass = useDeferredValue(result) !== result;
+
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [result]);
@@ -46,7 +50,7 @@ export function FoodResults({ search, onPick, onSearch, ...listProps }: Props) {
     [onPick],
   );
 
-  function footer() {
+  function renderFooter() {
     if (isError) return <ReadFailure onRetry={retry} />;
     if (!result) return <Skeleton rows={6} />;
     if (foods.length < result.ranks.length) return <Skeleton rows={2} />;
@@ -60,11 +64,11 @@ export function FoodResults({ search, onPick, onSearch, ...listProps }: Props) {
       {...listProps}
       ref={list}
       testID="food-list"
-      data={foods}
-      keyExtractor={keyOf}
+      data={isFirstPass ? foods.slice(0, FIRST_PASS_ROW_COUNT) : foods}
+      keyExtractor={getKey}
       renderItem={renderRow}
-      ListFooterComponent={footer()}
-      onEndReached={loadMore}
+      ListFooterComponent={renderFooter()}
+      onEndReached={isFirstPass ? undefined : loadMore}
       onEndReachedThreshold={2}
     />
   );

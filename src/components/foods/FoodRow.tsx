@@ -50,7 +50,7 @@ export const FoodRow = memo(function FoodRow({
       {!largeText && <FoodPicture picture={food.picture} />}
       <View style={[!largeText && arrange.fill, styles.words]}>
         <AppText weight="semibold">{name}</AppText>
-        <FoodTags food={food} />
+        <FoodTags groupName={food.groupName} band={food.band} />
         {serving !== null && (
           <AppText variant="caption" weight="semibold" colour="brand">
             {serving}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/layout';
 import { bandColours } from '../../constants/palette';
@@ -7,23 +8,26 @@ import type { Food } from '../../types/food.type';
 import { AppText } from '../AppText';
 
 /** A food's group and its band badge. */
-export function FoodTags({ food }: { food: Food }) {
-  const { text, fill } = bandColours[food.band];
+export const FoodTags = memo(function FoodTags({
+  groupName,
+  band,
+}: Pick<Food, 'groupName' | 'band'>) {
+  const { text, fill } = bandColours[band];
   return (
     <View style={styles.tags}>
       <AppText variant="caption" colour="secondary" style={arrange.shrink}>
-        {food.groupName}
+        {groupName}
       </AppText>
       <AppText
         variant="caption"
         weight="semibold"
         style={[styles.badge, { color: text, backgroundColor: fill }]}
       >
-        {BANDS[food.band].badge}
+        {BANDS[band].badge}
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tags: {

@@ -21,7 +21,7 @@ export function NoFoods({ suggestion, onSearch }: Props) {
       detail={
         hidden
           ? `Your filters hide ${hidden}.`
-          : 'Check the spelling, or try fewer words or filters.'
+          : 'Check the spelling, or try fewer words.'
       }
     >
       {suggestion &&

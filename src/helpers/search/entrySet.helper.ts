@@ -18,10 +18,11 @@ export const union = (a: EntrySet, b: EntrySet): EntrySet =>
 export const intersection = (a: EntrySet, b: EntrySet): EntrySet =>
   a.map((bits, at) => bits & b[at]);
 
-/** One byte for each entry: 1 if it is in the set. */
-export function toFlags(set: EntrySet, size: number): Uint8Array {
-  const flags = new Uint8Array(size);
-  for (let entry = 0; entry < size; entry++)
-    flags[entry] = (set[entry >> 5] >> (entry & 31)) & 1;
-  return flags;
+/** The entries of `set` in ascending order. */
+export function listEntries(set: EntrySet, size: number): number[] {
+  const entries: number[] = [];
+  for (let entry = 0; entry < size; entry++) {
+    if (set[entry >> 5] & (1 << (entry & 31))) entries.push(entry);
+  }
+  return entries;
 }

@@ -4,14 +4,19 @@ import {
   MATCH_QUALITY,
   measureRelevance,
 } from './relevance.helper';
+import type { WordSearchResult } from './wordSearch.helper';
 
 const MAX_MATCH_COUNT = 5;
 /** The number of rows that are visible without scrolling. */
 const VISIBLE_ROW_COUNT = 3;
 
 /** The everyday foods among `ranks`, most relevant first. Ties keep the order of `index.everyday`. */
-function sortByRelevance(index: FoodIndex, text: string, ranks: number[]) {
-  const terms = buildSearchTerms(index, text);
+function sortByRelevance(
+  index: FoodIndex,
+  search: WordSearchResult,
+  ranks: number[],
+) {
+  const terms = buildSearchTerms(search);
   const everydayRanks = new Set(ranks.filter(rank => index.scopes[rank] > 0));
   const headCounts = new Map<string, number>();
   return index.everyday
@@ -36,11 +41,11 @@ function sortByRelevance(index: FoodIndex, text: string, ranks: number[]) {
 /** The ranks of the most relevant everyday foods among `ranks`, or none if they are the first rows already. */
 export function findEverydayMatches(
   index: FoodIndex,
-  text: string,
+  search: WordSearchResult,
   ranks: number[],
 ): number[] {
-  if (text === '') return [];
-  const candidates = sortByRelevance(index, text, ranks);
+  if (search.words.length === 0) return [];
+  const candidates = sortByRelevance(index, search, ranks);
   // Substring matches are a last resort: "oat" must not list goat cheese beside oats.
   const wordMatches = candidates.filter(
     food => food.worstQuality < MATCH_QUALITY.substring,

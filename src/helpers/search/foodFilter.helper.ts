@@ -33,20 +33,20 @@ export const scopeLevel = (diet: Diet | undefined) =>
 /** The matching foods that pass the filters, in rank order, and how many each band would give. */
 export function applyFilters(
   { bands, groups, scopes }: FoodFacets,
-  matches: Uint8Array,
+  matchedRanks: number[],
   { groupId, band, scope }: FoodFilters,
 ) {
   const level = SCOPE_LEVELS[scope];
-  const wantedBand = band === null ? null : BAND_ORDER.indexOf(band);
-  const inBand = BAND_ORDER.map(() => 0);
+  const bandIndex = band === null ? null : BAND_ORDER.indexOf(band);
+  const bandCounts = BAND_ORDER.map(() => 0);
   const ranks: number[] = [];
-  for (let rank = 0; rank < matches.length; rank++) {
-    if (!matches[rank] || scopes[rank] < level) continue;
+  for (const rank of matchedRanks) {
+    if (scopes[rank] < level) continue;
     if (groupId !== null && groups[rank] !== groupId) continue;
-    inBand[bands[rank]]++;
-    if (wantedBand === null || bands[rank] === wantedBand) ranks.push(rank);
+    bandCounts[bands[rank]]++;
+    if (bandIndex === null || bands[rank] === bandIndex) ranks.push(rank);
   }
-  const [high26, mid10, low5, veryLow] = inBand;
+  const [high26, mid10, low5, veryLow] = bandCounts;
   const counts: BandCounts = {
     all: high26 + mid10 + low5 + veryLow,
     high26,

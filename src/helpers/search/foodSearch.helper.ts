@@ -7,10 +7,10 @@ import type {
 import { findEverydayMatches } from './everydayMatches.helper';
 import { applyFilters, NO_FILTERS } from './foodFilter.helper';
 import { correctAccidentalMatch, suggestSpelling } from './spelling.helper';
-import { matchEntries, otherNamesSearched } from './wordSearch.helper';
+import { searchEntries } from './wordSearch.helper';
 
 const countFoods = (index: FoodIndex, text: string, filters: FoodFilters) =>
-  applyFilters(index, matchEntries(index, text), filters).ranks.length;
+  applyFilters(index, searchEntries(index, text).entries, filters).ranks.length;
 
 /** The query for a corrected `text`. It keeps `filters` unless they would hide every result. */
 function buildCorrectedQuery(
@@ -39,13 +39,10 @@ export function lookUpFoods(
   text: string,
   filters: FoodFilters,
 ): FoodLookup {
-  const { ranks, counts } = applyFilters(
-    index,
-    matchEntries(index, text),
-    filters,
-  );
-  const everydayRanks = findEverydayMatches(index, text, ranks);
-  const otherNames = otherNamesSearched(index, text);
+  const search = searchEntries(index, text);
+  const { entries, otherNames } = search;
+  const { ranks, counts } = applyFilters(index, entries, filters);
+  const everydayRanks = findEverydayMatches(index, search, ranks);
   const hasEverydayFood = ranks.some(rank => index.scopes[rank] > 0);
 
   let suggestion = null;

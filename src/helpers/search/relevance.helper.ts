@@ -1,6 +1,6 @@
-import type { EverydayNames, WordIndex } from '../../types/search.type';
-import { wordForms } from './wordForms.helper';
-import { splitWords, typedWords } from './words.helper';
+import type { EverydayNames } from '../../types/search.type';
+import type { WordSearchResult } from './wordSearch.helper';
+import { splitWords } from './words.helper';
 
 /** How a search term matches the words of a name. Lower is better. */
 export const MATCH_QUALITY = { wholeWord: 0, affix: 1, substring: 2 };
@@ -26,16 +26,20 @@ interface SearchTerm {
   equivalents: Set<string>;
 }
 
-export function buildSearchTerms(index: WordIndex, text: string): SearchTerm[] {
-  const words = typedWords(text);
+export function buildSearchTerms({
+  words,
+  forms,
+}: WordSearchResult): SearchTerm[] {
   // A one-letter search is a prefix, and must not match the "A" of "vitamin A" as a whole word.
-  const forms = text.length === 1 ? [] : wordForms(index, words);
+  const isOneLetter = words.join('').length === 1;
   return words.map((word, position) => ({
     word,
     equivalents: new Set(
-      forms
-        .filter(form => form.from <= position && position < form.to)
-        .flatMap(form => form.phrases.flat()),
+      isOneLetter
+        ? []
+        : forms
+            .filter(form => form.from <= position && position < form.to)
+            .flatMap(form => form.phrases.flat()),
     ),
   }));
 }

@@ -1,9 +1,9 @@
 import type { WordIndex } from '../../types/search.type';
-import { isEmpty } from './entrySet.helper';
+
 import { listWordCorrections } from './wordCorrections.helper';
-import { wordForms } from './wordForms.helper';
+import { listWordForms } from './wordForms.helper';
 import { countLeadingUses, getPostings } from './wordIndex.helper';
-import { findEntries } from './wordSearch.helper';
+import { searchEntries } from './wordSearch.helper';
 import { typedWords } from './words.helper';
 
 export interface Correction {
@@ -29,11 +29,11 @@ const replacePart = (parts: string[], position: number, part: string) =>
   parts.map((oldPart, partIndex) => (partIndex === position ? part : oldPart));
 
 const hasResults = (index: WordIndex, text: string) =>
-  text !== '' && !isEmpty(findEntries(index, text.split(' ')));
+  text !== '' && searchEntries(index, text).entries.length > 0;
 
 /** The positions of the words that match no entry, alone or joined with a neighbour. */
 function findUnknownPositions(index: WordIndex, words: string[]): number[] {
-  const joinedForms = wordForms(index, words).filter(
+  const joinedForms = listWordForms(index, words).filter(
     form => form.to - form.from > 1,
   );
   return [...words.keys()].filter(
@@ -109,7 +109,7 @@ function omitOneWord(
   const measureImportance = (word: string) =>
     Math.max(
       0,
-      ...wordForms(commonIndex, [word]).map(form =>
+      ...listWordForms(commonIndex, [word]).map(form =>
         countLeadingUses(commonIndex, form.phrases[0][0]),
       ),
     );

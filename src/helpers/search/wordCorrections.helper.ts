@@ -26,7 +26,8 @@ function findSimilarWords(index: WordIndex, typo: string, maxCost: number) {
     Math.abs(word.length - typo.length) <= maxCost &&
     letters.filter(letter => !word.includes(letter)).length <= maxCost;
 
-  return [...index.wordIds.keys(), ...synonymWords]
+  return index.vocabulary
+    .concat(synonymWords)
     .filter(isCandidate)
     .flatMap(word => {
       const editCount = measureEditDistance(typo, word).steps;

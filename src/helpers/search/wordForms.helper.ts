@@ -3,103 +3,112 @@ import { otherNames } from '../../data/otherNames';
 import type { WordIndex } from '../../types/search.type';
 import { splitWords } from './words.helper';
 
-/** Another way to write the typed words from `from` up to `to`. An entry must have all its phrases, whole. */
+/** An alternative to the typed words from position `from` up to `to`. An entry matches if it has all of `phrases`. */
 export interface WordForm {
   from: number;
   to: number;
   phrases: string[][];
-  /** Set when the form is a different name, which the user should be told of. */
+  /** For a synonym, the text to show the user. */
   otherName?: string;
 }
 
 type Spelling = Pick<WordForm, 'phrases' | 'otherName'>;
 
-const LONGEST_NAME = 3;
-const SHORTEST_WORD = 3;
+const MAX_JOINED_WORD_COUNT = 3;
+const MIN_WORD_LENGTH = 3;
 
-/** A word, its singular and its plural. A bare "s" is tried too, for those that the library gets wrong. */
-function inflections(word: string): string[] {
-  const others = [
+/** `word`, its singular and its plural. Toggling a final "s" covers the words that pluralize gets wrong. */
+function listInflections(word: string): string[] {
+  if (word.length < MIN_WORD_LENGTH) return [word];
+  const inflections = [
+    word,
     singular(word),
     plural(word),
     word.endsWith('s') ? word.slice(0, -1) : `${word}s`,
   ];
-  return [
-    ...new Set([
-      word,
-      ...others.filter(
-        other => Math.min(other.length, word.length) >= SHORTEST_WORD,
-      ),
-    ]),
-  ];
+  return [...new Set(inflections)].filter(
+    inflection => inflection.length >= MIN_WORD_LENGTH,
+  );
 }
 
-const inflectLast = (words: string[]) =>
-  inflections(words[words.length - 1]).map(last => [
+const inflectLastWord = (words: string[]) =>
+  listInflections(words[words.length - 1]).map(lastWord => [
     ...words.slice(0, -1),
-    last,
+    lastWord,
   ]);
 
-/** By name without its spaces, so that "beet root" and "beetroot" are one. */
-const usdaNamesOf = new Map(
-  Object.entries(otherNames).flatMap(([names, usdaNames]) =>
-    names
+/** Keyed without spaces, so that "beet root" and "beetroot" share an entry. */
+const usdaNamesBySynonym = new Map(
+  Object.entries(otherNames).flatMap(([synonyms, usdaNames]) =>
+    synonyms
       .split(', ')
       .map(name => [name.replace(/ /g, ''), usdaNames.split(', ')] as const),
   ),
 );
 
-function spellingsOfName(usdaName: string): Spelling[] {
+function listNameSpellings(usdaName: string): Spelling[] {
   const otherName = usdaName.replace(/ \+/g, '');
-  const words = splitWords(otherName);
-  return inflectLast(words).flatMap(phrase => {
-    if (otherName !== usdaName)
+  const allowsAnyOrder = otherName !== usdaName;
+  return inflectLastWord(splitWords(otherName)).flatMap(phrase => {
+    if (allowsAnyOrder || phrase.length === 1)
       return [{ otherName, phrases: phrase.map(word => [word]) }];
     // USDA usually puts the noun first: "Beans, kidney".
-    const inverted = [...phrase.slice(-1), ...phrase.slice(0, -1)];
-    return (phrase.length > 1 ? [phrase, inverted] : [phrase]).map(order => ({
-      otherName,
-      phrases: [order],
-    }));
+    const nounFirst = [...phrase.slice(-1), ...phrase.slice(0, -1)];
+    return [
+      { otherName, phrases: [phrase] },
+      { otherName, phrases: [nounFirst] },
+    ];
   });
 }
 
-/** "lowfat" as "low fat". Halves of a real word must stand together, or buttermilk would bring butter with milk. */
-function splits(word: string, isRealWord: boolean): Spelling[] {
-  return Array.from(word.slice(1), (_, at) => {
-    const halves = [word.slice(0, at + 1), word.slice(at + 1)];
-    const together =
-      isRealWord || halves.some(half => half.length < SHORTEST_WORD);
-    return { phrases: together ? [halves] : halves.map(half => [half]) };
-  });
+/** Splits "lowfat" into "low fat". The parts of an indexed word must be adjacent, or "buttermilk" would match any butter with milk. */
+function listSplitSpellings(
+  index: WordIndex,
+  word: string,
+  isIndexed: boolean,
+): Spelling[] {
+  const spellings: Spelling[] = [];
+  for (let offset = 1; offset < word.length; offset++) {
+    const parts = [word.slice(0, offset), word.slice(offset)];
+    if (!parts.every(part => index.wordIds.has(part))) continue;
+    const mustBeAdjacent =
+      isIndexed || parts.some(part => part.length < MIN_WORD_LENGTH);
+    spellings.push({
+      phrases: mustBeAdjacent ? [parts] : parts.map(part => [part]),
+    });
+  }
+  return spellings;
 }
 
-/** The typed words as whole words: singular, plural, joined, split, and under USDA's names. Only forms that the index could match. */
-export function wordForms(index: WordIndex, words: string[]): WordForm[] {
-  const known = (word: string) => index.wordIds.has(word);
+/** The spellings in `index` of consecutive typed `words`. */
+function listSpellings(index: WordIndex, words: string[]): Spelling[] {
+  const isIndexed = (word: string) => index.wordIds.has(word);
+  const joinedWord = words.join('');
+  // Numbers are neither joined nor split: "1 2" is not 12.
+  const hasDigits = /\d/.test(joinedWord);
+  if (hasDigits && words.length > 1) return [];
+  const canSplit = !hasDigits && words.length === 1;
+
+  const inflections = listInflections(joinedWord);
+  return inflections
+    .flatMap((word): Spelling[] => [
+      { phrases: [[word]] },
+      ...(canSplit
+        ? listSplitSpellings(index, word, inflections.some(isIndexed))
+        : []),
+      ...(usdaNamesBySynonym.get(word) ?? []).flatMap(listNameSpellings),
+    ])
+    .filter(({ phrases }) => phrases.every(phrase => phrase.every(isIndexed)));
+}
+
+/** The singular, plural, joined, split and synonym forms of `words` that occur in `index`. */
+export function listWordForms(index: WordIndex, words: string[]): WordForm[] {
   const forms: WordForm[] = [];
   for (let from = 0; from < words.length; from++) {
-    for (
-      let to = from + 1;
-      to <= Math.min(words.length, from + LONGEST_NAME);
-      to++
-    ) {
-      const joined = words.slice(from, to).join('');
-      // Numbers are neither joined nor split: "1 2" is not 12.
-      const hasDigits = /\d/.test(joined);
-      if (hasDigits && to > from + 1) continue;
-      const inflected = inflections(joined);
-      const spellings: Spelling[] = inflected.flatMap(word => [
-        { phrases: [[word]] },
-        ...(to === from + 1 && !hasDigits
-          ? splits(word, inflected.some(known))
-          : []),
-        ...(usdaNamesOf.get(word)?.flatMap(spellingsOfName) ?? []),
-      ]);
-      for (const spelling of spellings) {
-        if (spelling.phrases.every(phrase => phrase.every(known)))
-          forms.push({ from, to, ...spelling });
-      }
+    const maxTo = Math.min(words.length, from + MAX_JOINED_WORD_COUNT);
+    for (let to = from + 1; to <= maxTo; to++) {
+      for (const spelling of listSpellings(index, words.slice(from, to)))
+        forms.push({ from, to, ...spelling });
     }
   }
   return forms;

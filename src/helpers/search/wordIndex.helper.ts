@@ -25,6 +25,7 @@ export function buildWordIndex(entries: string[][]): WordIndex {
     }
   });
 
+  const vocabulary = [...postingsByWord.keys()];
   const lists = [...postingsByWord.values()];
   const offsets = new Uint32Array(lists.length + 1);
   lists.forEach((list, wordId) => {
@@ -34,7 +35,8 @@ export function buildWordIndex(entries: string[][]): WordIndex {
   lists.forEach((list, wordId) => postings.set(list, offsets[wordId]));
   return {
     size: entries.length,
-    wordIds: assignWordIds([...postingsByWord.keys()]),
+    vocabulary,
+    wordIds: assignWordIds(vocabulary),
     offsets,
     postings,
   };
@@ -59,15 +61,15 @@ export const countLeadingUses = (index: WordIndex, word: string) =>
     .length;
 
 export function findEntriesWithSubstring(
-  { size, wordIds, offsets, postings }: WordIndex,
+  { size, vocabulary, offsets, postings }: WordIndex,
   substring: string,
 ): EntrySet {
   const entries = emptySet(size);
-  wordIds.forEach((wordId, word) => {
-    if (!word.includes(substring)) return;
+  for (let wordId = 0; wordId < vocabulary.length; wordId++) {
+    if (!vocabulary[wordId].includes(substring)) continue;
     for (let offset = offsets[wordId]; offset < offsets[wordId + 1]; offset++)
       addEntry(entries, postings[offset] >>> POSITION_BITS);
-  });
+  }
   return entries;
 }
 

@@ -3,52 +3,61 @@ import {
   fullSet,
   intersection,
   isEmpty,
-  toFlags,
+  listEntries,
   union,
-  type EntrySet,
 } from './entrySet.helper';
-import { wordForms, type WordForm } from './wordForms.helper';
+import { listWordForms, type WordForm } from './wordForms.helper';
 import {
-  findEntriesWithSubstring,
   findEntriesWithPhrase,
+  findEntriesWithSubstring,
 } from './wordIndex.helper';
 import { typedWords } from './words.helper';
 
-const entriesWithForm = (index: WordIndex, form: WordForm) =>
-  form.phrases
-    .map(phrase => findEntriesWithPhrase(index, phrase))
-    .reduce(intersection);
-
-/** The entries that have every word: as typed, anywhere in a word, or whole in another form. */
-export function findEntries(index: WordIndex, words: string[]): EntrySet {
-  const forms = wordForms(index, words);
-  // A form may cover several words, so `upTo[n]` keeps the entries that have the first n.
-  const upTo = [fullSet(index.size)];
-  words.forEach((word, at) => {
-    const asTyped = intersection(
-      upTo[at],
-      findEntriesWithSubstring(index, word),
-    );
-    const otherwise = forms
-      .filter(form => form.to === at + 1)
-      .map(form => intersection(upTo[form.from], entriesWithForm(index, form)));
-    upTo.push(otherwise.reduce(union, asTyped));
-  });
-  return upTo[words.length];
+export interface WordSearchResult {
+  words: string[];
+  forms: WordForm[];
+  /** The matching entries, in ascending order. */
+  entries: number[];
+  /** The synonyms that occur in a matching entry: "shrimp" for "prawns". */
+  otherNames: string[];
 }
 
-/** Flags each entry that a search finds. */
-export const matchEntries = (index: WordIndex, text: string) =>
-  toFlags(findEntries(index, typedWords(text)), index.size);
-
-/** The other names that gave a search some of its results: "shrimp" for "prawns". */
-export function otherNamesSearched(index: WordIndex, text: string): string[] {
+/** Finds the entries that have every word of `text`: as a substring, or as a whole word in another form. */
+export function searchEntries(
+  index: WordIndex,
+  text: string,
+): WordSearchResult {
   const words = typedWords(text);
-  const named = wordForms(index, words).filter(form => form.otherName);
-  if (named.length === 0) return [];
-  const found = findEntries(index, words);
-  const fruitful = named.filter(
-    form => !isEmpty(intersection(found, entriesWithForm(index, form))),
-  );
-  return [...new Set(fruitful.flatMap(form => form.otherName ?? []))];
+  const forms = listWordForms(index, words).map(form => ({
+    ...form,
+    matches: form.phrases
+      .map(phrase => findEntriesWithPhrase(index, phrase))
+      .reduce(intersection),
+  }));
+
+  // A form can span several words, so `prefixMatches[n]` keeps the entries that match the first n words.
+  const prefixMatches = [fullSet(index.size)];
+  words.forEach((word, position) => {
+    const literalMatches = intersection(
+      prefixMatches[position],
+      findEntriesWithSubstring(index, word),
+    );
+    const formMatches = forms
+      .filter(form => form.to === position + 1)
+      .map(form => intersection(prefixMatches[form.from], form.matches));
+    prefixMatches.push(formMatches.reduce(union, literalMatches));
+  });
+
+  const matches = prefixMatches[words.length];
+  const otherNames = forms
+    .filter(
+      form => form.otherName && !isEmpty(intersection(matches, form.matches)),
+    )
+    .flatMap(form => form.otherName ?? []);
+  return {
+    words,
+    forms,
+    entries: listEntries(matches, index.size),
+    otherNames: [...new Set(otherNames)],
+  };
 }

@@ -37,7 +37,7 @@ export async function writeFoodIndex(tx: Sql, index: StoredFoodIndex) {
     CREATE TABLE catalogue_band_counts (json TEXT NOT NULL);
   `);
   await tx.run('INSERT INTO catalogue_index VALUES (?, ?, ?, ?, ?, ?, ?)', [
-    [...index.wordIds.keys()].join(' '),
+    index.vocabulary.join(' '),
     toBytes(index.offsets),
     toBytes(index.postings),
     index.bands,
@@ -45,11 +45,7 @@ export async function writeFoodIndex(tx: Sql, index: StoredFoodIndex) {
     index.scopes,
     JSON.stringify(index.everyday),
   ]);
-  const { counts } = applyFilters(
-    index,
-    new Uint8Array(index.size).fill(1),
-    NO_FILTERS,
-  );
+  const { counts } = applyFilters(index, [...index.bands.keys()], NO_FILTERS);
   await tx.run('INSERT INTO catalogue_band_counts VALUES (?)', [
     JSON.stringify(counts),
   ]);
@@ -57,11 +53,13 @@ export async function writeFoodIndex(tx: Sql, index: StoredFoodIndex) {
 
 export async function readFoodIndex(sql: Sql): Promise<FoodIndex> {
   const [row] = await sql.all<IndexRow>('SELECT * FROM catalogue_index');
+  const vocabulary = row.words.split(' ');
   const everyday: EverydayNames[] = JSON.parse(row.everyday);
   return {
     ...row,
     size: row.bands.length,
-    wordIds: assignWordIds(row.words.split(' ')),
+    vocabulary,
+    wordIds: assignWordIds(vocabulary),
     everyday,
     everydayWords: buildWordIndex(everyday.map(food => [food.plainName])),
     offsets: toNumbers(row.offsets),

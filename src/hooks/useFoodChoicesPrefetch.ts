@@ -1,11 +1,11 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { useAppParts } from '../context/AppPartsContext';
 import { getFavouritesQuery } from './useFavourites';
-import { everydayFoodsQuery } from './useFoods';
+import { getEverydayFoodsQuery } from './useFoods';
 
-/** Starts both reads that the suggestions need. Otherwise the second would wait for the first to render. */
-export function useReferencePrefetch() {
+/** Prefetches the favourites and everyday foods, which the picker and the suggestions both need. */
+export function useFoodChoicesPrefetch() {
   const { db } = useAppParts();
   usePrefetchQuery(getFavouritesQuery(db));
-  usePrefetchQuery(everydayFoodsQuery(db));
+  usePrefetchQuery(getEverydayFoodsQuery(db));
 }

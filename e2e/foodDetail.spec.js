@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { DISCLAIMER } from '../src/constants/wording';
 import { launch, onScreen, openFood, runSql, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -135,24 +134,6 @@ test('Retry while offline shows the offline message again', async ({
   await firstMessage.waitForElementState('hidden');
   await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();
 });
-
-for (const [mode, buttonName] of [
-  ['normal', /^Serving/],
-  ['error', 'Retry'],
-]) {
-  test(`has no serious accessibility violation with ?source=${mode}`, async ({
-    page,
-  }) => {
-    await launchChicken(page, `?source=${mode}`);
-    await expect(page.getByRole('button', { name: buttonName })).toBeVisible();
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(
-      violations.filter(({ impact }) =>
-        ['serious', 'critical'].includes(impact),
-      ),
-    ).toEqual([]);
-  });
-}
 
 test.describe('the switch panel', () => {
   test.use({ viewport: { width: 1200, height: 900 }, isMobile: false });

@@ -1,11 +1,10 @@
-import { launch, onScreen, openTab, runSql, tapButton } from './support/app';
+import { launch, openTab, runSql, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
-import { getOption, getReadout } from './support/reference';
+import { getOption, getReadout, getSummary } from './support/reference';
 
 const getDayTab = (page, day) => page.getByTestId(`plan-day-${day}`);
 const getMealCheckbox = (page, slot) =>
   page.getByRole('checkbox', { name: slot });
-const getSummary = page => onScreen(page.getByTestId('protein-summary'));
 
 async function launchPlan(page, query) {
   await launch(page, query);

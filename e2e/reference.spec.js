@@ -1,4 +1,4 @@
-import { launch, onScreen, openFood, openTab, tapButton } from './support/app';
+import { launch, openFood, openTab, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
   getOption,
@@ -6,16 +6,11 @@ import {
   getReadout,
   getReferenceCard,
   getSuggestions,
+  getSummary,
   launchReference,
 } from './support/reference';
 
 const CHICKEN_BREAST_ID = 171477;
-
-/** Inactive tabs stay rendered behind the active one, marked aria-hidden. */
-const getSummary = page =>
-  onScreen(page.getByTestId('protein-summary')).and(
-    page.locator(':not([aria-hidden="true"] *)'),
-  );
 
 test('9. Daily reference', async ({ page }) => {
   await launchReference(page);

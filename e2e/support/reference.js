@@ -3,6 +3,8 @@ import { launch, onScreen, openTab, tapButton } from './app';
 export const getReferenceCard = page =>
   onScreen(page.getByTestId('reference-card'));
 
+export const getSummary = page => onScreen(page.getByTestId('protein-summary'));
+
 export const getReadout = page => onScreen(page.getByTestId('readout'));
 
 export const getSuggestions = page =>

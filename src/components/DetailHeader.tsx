@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, space } from '../constants/layout';
 import { arrange } from '../constants/surfaces';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useLargeText } from '../hooks/useLargeText';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -15,6 +16,8 @@ export function DetailHeader({
   action?: ReactNode;
 }) {
   const navigation = useAppNavigation();
+  // The header does not scroll, so a smaller style limits its height with large text.
+  const titleVariant = useLargeText() ? 'body' : 'heading';
   return (
     <View style={[arrange.apart, styles.header]}>
       <View style={[arrange.row, arrange.shrink, styles.lead]}>
@@ -24,7 +27,12 @@ export function DetailHeader({
           label="Back"
           onPress={() => navigation.goBack()}
         />
-        <AppText role="heading" variant="heading" style={arrange.shrink}>
+        <AppText
+          role="heading"
+          variant={titleVariant}
+          weight="bold"
+          style={arrange.shrink}
+        >
           {title}
         </AppText>
       </View>

@@ -8,7 +8,7 @@ import { palette } from '../constants/palette';
 import { arrange } from '../constants/surfaces';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { ToastOutlet } from './ToastProvider';
+import { ToastOutlet } from './ToastOutlet';
 
 interface Props {
   title: string;
@@ -55,7 +55,8 @@ export function Sheet({ title, onClose, tall, children }: Props) {
           </View>
           <View style={tall ? arrange.fill : arrange.shrink}>
             {children}
-            <ToastOutlet />
+            {/* KeyboardAvoidingView already lifts the panel, so the outlet must not follow the keyboard. */}
+            <ToastOutlet enabled={false} />
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { space } from '../constants/layout';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -15,9 +16,11 @@ interface Props {
 
 /** What a screen shows in place of content: when it is empty, or has failed. */
 export function StateMessage({ icon, title, detail, children }: Props) {
+  // Without the icon, the first button fits above the keyboard.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <View style={styles.message}>
-      <IconDisc name={icon} size={80} />
+      {!isKeyboardVisible && <IconDisc name={icon} size={80} />}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, radius, space } from '../constants/layout';
 import { palette } from '../constants/palette';
 import { arrange } from '../constants/surfaces';
+import { useLargeText } from '../hooks/useLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -13,18 +14,23 @@ interface Props {
   action?: ReactNode;
 }
 
-/** The header of a tab's first screen. */
+/** The header of a tab's first screen. With large text it omits `icon` and `eyebrow`, to leave room for content. */
 export function TabHeader({ icon, eyebrow, title, action }: Props) {
+  const isLargeText = useLargeText();
   return (
     <View style={[arrange.apart, styles.header]}>
       <View style={[arrange.row, styles.lead]}>
-        <View style={styles.ring}>
-          <Icon name={icon} size={22} />
-        </View>
+        {!isLargeText && (
+          <View style={styles.ring}>
+            <Icon name={icon} size={22} />
+          </View>
+        )}
         <View style={arrange.fill}>
-          <AppText variant="caption" colour="secondary">
-            {eyebrow}
-          </AppText>
+          {!isLargeText && (
+            <AppText variant="caption" colour="secondary">
+              {eyebrow}
+            </AppText>
+          )}
           <AppText role="heading" variant="heading">
             {title}
           </AppText>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { GUTTER, motionMs, radius, space } from '../constants/layout';
+import { motionMs, radius, space } from '../constants/layout';
 import { palette } from '../constants/palette';
 import { arrange } from '../constants/surfaces';
 import type { Toast } from '../context/ToastContext';
@@ -20,42 +20,34 @@ export function ToastBar({
   onDismiss(): void;
 }) {
   return (
-    <KeyboardStickyView style={styles.anchor}>
-      <Animated.View
-        testID="toast"
-        entering={FadeIn.duration(motionMs.popUp)}
-        style={[styles.bar, failure && styles.failure]}
-      >
-        <LiveText variant="small" colour="darkText" style={styles.message}>
-          {message}
-        </LiveText>
-        <View style={[arrange.row, styles.actions]}>
-          {action && (
-            <Tappable style={styles.action} onPress={onAction}>
-              <AppText weight="bold" colour="darkAccent">
-                {action.label}
-              </AppText>
-            </Tappable>
-          )}
-          <IconButton
-            icon="close"
-            label="Dismiss"
-            colour="darkSecondary"
-            onPress={onDismiss}
-          />
-        </View>
-      </Animated.View>
-    </KeyboardStickyView>
+    <Animated.View
+      testID="toast"
+      entering={FadeIn.duration(motionMs.popUp)}
+      style={[styles.bar, failure && styles.failure]}
+    >
+      <LiveText variant="small" colour="darkText" style={styles.message}>
+        {message}
+      </LiveText>
+      <View style={[arrange.row, styles.actions]}>
+        {action && (
+          <Tappable style={styles.action} onPress={onAction}>
+            <AppText weight="bold" colour="darkAccent">
+              {action.label}
+            </AppText>
+          </Tappable>
+        )}
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          colour="darkSecondary"
+          onPress={onDismiss}
+        />
+      </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  anchor: {
-    position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
-    bottom: space.md,
-  },
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -72,6 +64,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 140,
+    paddingRight: space.sm,
     paddingVertical: space.md,
   },
   actions: { gap: 0 },

@@ -1,4 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -9,9 +13,11 @@ import { TAB_LABEL_SCALE_LIMIT } from '../constants/typography';
 import { TABS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <View
       role="tablist"
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
         {

@@ -1,7 +1,8 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import { ToastOutlet } from '../components/ToastProvider';
+import { ToastOutlet } from '../components/ToastOutlet';
 import { AboutScreen } from '../screens/AboutScreen';
 import { BmiScreen } from '../screens/BmiScreen';
 import { CalculatorScreen } from '../screens/CalculatorScreen';
@@ -14,7 +15,11 @@ import type { HomeRoutes, StackRoutes } from '../types/routes.type';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 function FocusedToastOutlet() {
-  return useIsFocused() ? <ToastOutlet /> : null;
+  // The keyboard covers the tab bar, so the toast rises by the difference in their heights.
+  const tabBarHeight = useBottomTabBarHeight();
+  return useIsFocused() ? (
+    <ToastOutlet offset={{ opened: tabBarHeight }} />
+  ) : null;
 }
 
 /** A tab's stack. Every detail screen is in each, so Back returns to where it was opened. */

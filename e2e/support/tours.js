@@ -88,7 +88,7 @@ async function tourLists(page, visitState) {
 
 async function tourReference(page, visitState) {
   await openTab(page, 'tools');
-  await visitState('Tools without a reference', 'Work it out');
+  await visitState('Tools without a reference', 'Set your daily reference');
   await tapButton(page, 'Daily protein reference');
   await visitState('reference without a choice', 'Woman');
   await getOption(page, 'Woman').tap();

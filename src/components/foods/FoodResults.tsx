@@ -3,7 +3,13 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { FoodSearch } from '../../hooks/useFoodSearch';
@@ -34,8 +40,14 @@ export function FoodResults({ search, onPick, onSearch, ...listProps }: Props) {
   const { result, foods, loadMore, isError, retry } = search;
   const list = useRef<FlashListRef<Food>>(null);
 
-  // A new result renders its visible rows first, and the rest in a deferred pass.
-  const isFirstPass = useDeferredValue(result) !== result;
+  // A new result renders its visible rows first, and the rest after one frame.
+  // useDeferredValue is unsafe here: FlashList mutates its layout state in renders that React may discard.
+  const [paintedResult, setPaintedResult] = useState(result);
+  const isFirstPass = paintedResult !== result;
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setPaintedResult(result));
+    return () => cancelAnimationFrame(frameId);
+  }, [result]);
 
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

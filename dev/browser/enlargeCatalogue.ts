@@ -8,7 +8,7 @@ const COPY_ID_OFFSET = 1_000_000;
 export const getOriginalId = (fdcId: number) => fdcId % COPY_ID_OFFSET;
 
 /** Repeats the foods under new ids and names. The first copy is the real one. */
-export const repeatFoods = (foods: UsdaFood[], times: number): UsdaFood[] =>
+const repeatFoods = (foods: UsdaFood[], times: number): UsdaFood[] =>
   Array.from({ length: times }, (_, copy) =>
     copy === 0
       ? foods

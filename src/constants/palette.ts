@@ -32,10 +32,8 @@ export const palette = {
 
   plan: '#0F766E',
   planSoft: '#CCFBF1',
-  planEdge: '#5EEAD4',
 
   danger: '#B91C1C',
-  dangerSoft: '#FEE2E2',
   notice: '#854D0E',
   noticeSoft: '#FEF3C7',
 } as const;

@@ -19,7 +19,7 @@ const WEIGHT_RANGE_KG = { min: 10, max: 400 };
 export type MeasurementKey = 'heightCm' | 'weightKg';
 
 /** Converts between a stored metric value and one text per field. */
-export interface MeasurementFormat {
+interface MeasurementFormat {
   fields: { label: string; unit: TypedUnit }[];
   formatValue(metricValue: number): string[];
   /** Returns the unrounded metric value, so converting back reproduces the input. */

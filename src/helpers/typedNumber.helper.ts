@@ -106,7 +106,7 @@ export const validateRange = (
     ? createParseError(message)
     : typed;
 
-export const GRAMS_RANGE = { min: 1, max: 5000 } as const;
+const GRAMS_RANGE = { min: 1, max: 5000 } as const;
 export const GRAMS_RANGE_MESSAGE = `Enter an amount from ${GRAMS_RANGE.min} to ${GRAMS_RANGE.max} g.`;
 
 /** Parses a food amount within `GRAMS_RANGE`. */

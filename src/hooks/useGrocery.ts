@@ -77,5 +77,3 @@ export function useGroceryActions() {
     };
   }, [applyEdit, offerUndo, write]);
 }
-
-export type GroceryActions = ReturnType<typeof useGroceryActions>;

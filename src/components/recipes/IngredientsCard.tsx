@@ -5,7 +5,7 @@ import { useOpenFood } from '../../hooks/useAppNavigation';
 import type { Recipe } from '../../types/recipe.type';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { IngredientRow } from './IngredientRow';
+import { IngredientLink } from './IngredientLink';
 
 export function IngredientsCard({ recipe }: { recipe: Recipe }) {
   const openFood = useOpenFood();
@@ -21,7 +21,7 @@ export function IngredientsCard({ recipe }: { recipe: Recipe }) {
       </View>
       <View>
         {recipe.ingredients.map(ingredient => (
-          <IngredientRow
+          <IngredientLink
             key={ingredient.foodId}
             ingredient={ingredient}
             onPress={() => openFood({ fdcId: ingredient.foodId })}

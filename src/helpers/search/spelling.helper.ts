@@ -6,7 +6,7 @@ import { countLeadingUses, getPostings } from './wordIndex.helper';
 import { searchEntries } from './wordSearch.helper';
 import { typedWords } from './words.helper';
 
-export interface Correction {
+interface Correction {
   text: string;
   /** The sum of the costs of its word corrections. */
   cost: number;

@@ -3,7 +3,7 @@ import { otherNames } from '../../data/otherNames';
 import type { WordIndex } from '../../types/search.type';
 import { countLeadingUses, getPostings } from './wordIndex.helper';
 
-export interface WordCorrection {
+interface WordCorrection {
   /** One word, or two if a letter was typed in place of the space. */
   words: string[];
   /** The number of edits, plus one if the first letter is replaced, which is a rare typo. */

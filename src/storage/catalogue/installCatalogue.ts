@@ -4,8 +4,8 @@ import { fillTable } from './fillTable';
 import { installCookbook } from './installCookbook';
 import { installFoods } from './installFoods';
 
-/** The bundled tables. Their prefix is what sets them apart from the user's. */
-export async function catalogueTables(sql: Sql): Promise<string[]> {
+/** Only bundled tables have the `catalogue_` prefix. */
+async function listCatalogueTables(sql: Sql): Promise<string[]> {
   const rows = await sql.all<{ name: string }>(
     "SELECT name FROM sqlite_schema WHERE type = 'table' AND name GLOB 'catalogue_*'",
   );
@@ -17,7 +17,7 @@ export async function installCatalogue(
   db: Database,
   { version, load }: Catalogue,
 ) {
-  const oldTables = await catalogueTables(db);
+  const oldTables = await listCatalogueTables(db);
   if (oldTables.includes('catalogue_version')) {
     const same = await db.all(
       'SELECT 1 FROM catalogue_version WHERE version = ?',

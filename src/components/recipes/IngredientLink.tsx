@@ -17,7 +17,7 @@ interface Props {
   onPress(): void;
 }
 
-export function IngredientRow({ ingredient, onPress }: Props) {
+export function IngredientLink({ ingredient, onPress }: Props) {
   const { foodId, food, grams, measure, note } = ingredient;
   const largeText = useLargeText();
   const name = food ? shortName(food) : FOOD_GONE;

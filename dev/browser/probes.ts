@@ -57,7 +57,7 @@ export function installProbes(connection: SqlConnection, catalogue: Catalogue) {
       position === 'first'
         ? ranks.slice(0, PAGE_SIZE)
         : ranks.slice(-PAGE_SIZE);
-    return measureMeanMs(Array(20).fill(pageRanks), page =>
+    return measureMeanMs(Array(100).fill(pageRanks), page =>
       foodsAtRanks(db, page),
     );
   };

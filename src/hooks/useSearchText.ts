@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
-const DEBOUNCE_MS = 200;
+export const DEBOUNCE_MS = 200;
 
 /** A search field's state: `typed` is what it shows, and `settled` follows once typing pauses. */
 export function useSearchText() {

@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { FoodBrowser } from '../components/foods/FoodBrowser';
 import { PinnedSearchLayout } from '../components/PinnedSearchLayout';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { SearchField } from '../components/SearchField';
 import { ReferencePill } from '../components/summary/ReferencePill';
 import { TabHeader } from '../components/TabHeader';
-import { useIndexPrefetch } from '../hooks/useFoodSearch';
+import { NO_FILTERS } from '../helpers/search/foodFilter.helper';
+import { useFoodSearchPrefetch } from '../hooks/useFoodSearchPrefetch';
 import { useSearchText } from '../hooks/useSearchText';
 
 const header = (
@@ -18,7 +20,8 @@ const header = (
 
 export function FoodsScreen() {
   const search = useSearchText();
-  useIndexPrefetch();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  useFoodSearchPrefetch(search.typed, filters);
   return (
     <ScreenFrame>
       <PinnedSearchLayout
@@ -29,6 +32,8 @@ export function FoodsScreen() {
           <FoodBrowser
             {...slot}
             text={search.settled}
+            filters={filters}
+            setFilters={setFilters}
             onReplaceText={search.replace}
           />
         )}

@@ -1,6 +1,5 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, type Dispatch, type SetStateAction } from 'react';
 import { View } from 'react-native';
-import { NO_FILTERS } from '../../helpers/search/foodFilter.helper';
 import { useOpenFood } from '../../hooks/useAppNavigation';
 import { useFoodSearch } from '../../hooks/useFoodSearch';
 import type { FoodFilters, FoodQuery } from '../../types/search.type';
@@ -13,23 +12,26 @@ import { ScopeFilter } from './ScopeFilter';
 
 interface Props extends ListSlot {
   text: string;
+  filters: FoodFilters;
+  setFilters: Dispatch<SetStateAction<FoodFilters>>;
   onReplaceText(text: string): void;
 }
 
 /** The filters and the ranked list under them. Typing does not render it until the text settles. */
 export const FoodBrowser = memo(function FoodBrowser({
   text,
+  filters,
+  setFilters,
   onReplaceText,
   headroom,
   onScroll,
 }: Props) {
-  const [filters, setFilters] = useState(NO_FILTERS);
   const search = useFoodSearch(text, filters);
   const openFood = useOpenFood();
   const changeFilters = useCallback(
     (change: Partial<FoodFilters>) =>
       setFilters(old => ({ ...old, ...change })),
-    [],
+    [setFilters],
   );
 
   function applyQuery(query: FoodQuery) {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, space } from '../../constants/layout';
 import { NO_FILTERS } from '../../helpers/search/foodFilter.helper';
 import { useFoodSearch } from '../../hooks/useFoodSearch';
+import { useFoodSearchPrefetch } from '../../hooks/useFoodSearchPrefetch';
 import { useSearchText } from '../../hooks/useSearchText';
 import type { Food } from '../../types/food.type';
 import type { FoodQuery } from '../../types/search.type';
@@ -49,6 +50,7 @@ export function FoodPickerSheet({
   onClose(): void;
 }) {
   const search = useSearchText();
+  useFoodSearchPrefetch(search.typed, NO_FILTERS);
   return (
     <Sheet tall title="Choose a food" onClose={onClose}>
       <View style={styles.field}>

@@ -23,7 +23,7 @@ import { FoodRow } from './FoodRow';
 import { NoFoods } from './NoFoods';
 
 const AnimatedList = Animated.createAnimatedComponent(FlashList<Food>);
-const FIRST_PASS_ROW_COUNT = 6;
+const FIRST_PASS_ROW_COUNT = 5;
 const getKey = (food: Food) => String(food.fdcId);
 
 interface Props extends Pick<

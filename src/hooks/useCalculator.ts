@@ -89,7 +89,7 @@ export function useCalculatorActions() {
       return previousLines === null ? null : line.id;
     }
 
-    const add = async (food: Food, grams = getDefaultGrams(food)) =>
+    const addLine = async (food: Food, grams = getDefaultGrams(food)) =>
       (await appendLine(food, grams)) !== null;
 
     async function addWithUndo(food: Food, grams: number, message: string) {
@@ -142,7 +142,7 @@ export function useCalculatorActions() {
       replaceLines(amounts.map(createSavedLine), message);
 
     return {
-      add,
+      addLine,
       addWithUndo,
       setAmount,
       removeLine,

@@ -15,7 +15,7 @@ import { SaveCalculationSheet } from './SaveCalculationSheet';
 
 export function Calculator({ totals }: { totals: CalculatorTotals }) {
   useCalculatorPrefetch();
-  const { add, replaceLines } = useCalculatorActions();
+  const { addLine, replaceLines } = useCalculatorActions();
   const saveForm = useSaveCalculationForm(totals.lines);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const listRef = useRef<FlatList<CalculatorLine>>(null);
@@ -30,9 +30,9 @@ export function Calculator({ totals }: { totals: CalculatorTotals }) {
     (food: Food) => {
       setIsPickerOpen(false);
       isScrollPending.current = true;
-      add(food);
+      addLine(food);
     },
-    [add],
+    [addLine],
   );
 
   function scrollToAddedLine(_contentWidth: number, contentHeight: number) {

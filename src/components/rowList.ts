@@ -1,5 +1,6 @@
 import { Keyboard, StyleSheet } from 'react-native';
 import { GUTTER, space } from '../constants/layout';
+import { ListCell } from './ListCell';
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
@@ -18,6 +19,7 @@ export const rowListProps = {
   maintainVisibleContentPosition: { disabled: true },
   // The default on phones, set explicitly so that every platform mounts the same rows.
   drawDistance: 250,
+  CellRendererComponent: ListCell,
 } as const;
 
 /**

@@ -4,7 +4,7 @@ import { listWordCorrections } from './wordCorrections.helper';
 import { listWordForms } from './wordForms.helper';
 import { countLeadingUses, getPostings } from './wordIndex.helper';
 import { searchEntries } from './wordSearch.helper';
-import { typedWords } from './words.helper';
+import { parseSearchWords } from './words.helper';
 
 interface Correction {
   text: string;
@@ -18,7 +18,7 @@ const MIN_LENGTH_FOR_TWO_EDITS = 6;
 
 /** The words of `text` without stray symbols, such as the quotes of "tofu" or the star of tofu*. */
 const parseWords = (text: string) =>
-  typedWords(text)
+  parseSearchWords(text)
     .map(word => word.replace(/[^a-z0-9%&./]/g, ''))
     .filter(Boolean);
 

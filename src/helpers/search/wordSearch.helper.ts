@@ -11,7 +11,7 @@ import {
   findEntriesWithPhrase,
   findEntriesWithSubstring,
 } from './wordIndex.helper';
-import { typedWords } from './words.helper';
+import { parseSearchWords } from './words.helper';
 
 export interface WordSearchResult {
   words: string[];
@@ -27,7 +27,7 @@ export function searchEntries(
   index: WordIndex,
   text: string,
 ): WordSearchResult {
-  const words = typedWords(text);
+  const words = parseSearchWords(text);
   const forms = listWordForms(index, words).map(form => ({
     ...form,
     matches: form.phrases

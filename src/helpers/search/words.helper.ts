@@ -30,9 +30,9 @@ export const punctuationIn = (text: string): string[] => [
   ...new Set(fold(text).match(PUNCTUATION)),
 ];
 
-/** The words of a search. Punctuation is looked for only when nothing else is typed. */
-export function typedWords(text: string): string[] {
-  const limited = withoutProgrammeNote(text.slice(0, MAX_SEARCH_LENGTH));
-  const words = splitWords(limited);
-  return words.length > 0 ? words : punctuationIn(limited);
+/** The distinct words of `text`, or its punctuation marks if it has no words. */
+export function parseSearchWords(text: string): string[] {
+  const truncatedText = withoutProgrammeNote(text.slice(0, MAX_SEARCH_LENGTH));
+  const words = [...new Set(splitWords(truncatedText))];
+  return words.length > 0 ? words : punctuationIn(truncatedText);
 }

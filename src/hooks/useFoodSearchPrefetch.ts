@@ -21,7 +21,9 @@ export function useFoodSearchPrefetch(typedText: string, filters: FoodFilters) {
   }, [client, db]);
 
   useEffect(() => {
-    const query = getFoodSearchQuery(db, typedText.trim(), filters);
+    const text = typedText.trim();
+    if (text === '') return;
+    const query = getFoodSearchQuery(db, text, filters);
     const timer = setTimeout(
       () => client.prefetchInfiniteQuery(query),
       DEBOUNCE_MS / 2,

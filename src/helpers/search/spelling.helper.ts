@@ -77,9 +77,10 @@ const pickCheapest = (corrections: (Correction | null)[]) =>
 function correctSpelling(
   index: WordIndex,
   words: string[],
-  targetIndexes: WordIndex[],
+  unknownPositions: number[],
+  commonIndex: WordIndex,
 ): Correction | null {
-  const unknownPositions = findUnknownPositions(index, words);
+  const targetIndexes = commonIndex === index ? [index] : [commonIndex, index];
   const countUses = (position: number) =>
     getPostings(index, words[position]).length;
   // With no unknown word, one may still be wrong ("peanut batter"). The rarest is the likeliest.
@@ -104,6 +105,7 @@ function correctSpelling(
 function omitOneWord(
   index: WordIndex,
   words: string[],
+  unknownPositions: number[],
   commonIndex: WordIndex,
 ) {
   const measureImportance = (word: string) =>
@@ -113,12 +115,11 @@ function omitOneWord(
         countLeadingUses(commonIndex, form.phrases[0][0]),
       ),
     );
-  const unknownPositions = findUnknownPositions(index, words);
   const positions =
     unknownPositions.length > 0 ? unknownPositions : [...words.keys()];
   if (positions.length > MAX_SUSPECT_COUNT) return undefined;
 
-  return positions
+  return [...positions]
     .sort((a, b) => measureImportance(words[a]) - measureImportance(words[b]))
     .map(position => joinParts(replacePart(words, position, '')))
     .find(text => hasResults(index, text));
@@ -136,9 +137,10 @@ export function suggestSpelling(
 ): string | null {
   const words = parseWords(text);
   if (hasResults(index, joinParts(words))) return joinParts(words);
+  const unknownPositions = findUnknownPositions(index, words);
   return (
-    correctSpelling(index, words, [commonIndex, index])?.text ??
-    omitOneWord(index, words, commonIndex) ??
+    correctSpelling(index, words, unknownPositions, commonIndex)?.text ??
+    omitOneWord(index, words, unknownPositions, commonIndex) ??
     null
   );
 }

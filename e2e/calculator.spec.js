@@ -1,10 +1,10 @@
-import { launch, onScreen, openTab, runSql, tapButton } from './support/app';
+import { launch, openTab, runSql, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getReadout } from './support/reference';
 
 /** 20 g protein per 100 g. */
 const COTIJA_ID = 170898;
 
-const getReadout = page => onScreen(page.getByTestId('readout'));
 const getAmountField = page => page.getByRole('textbox', { name: /^Grams/ });
 
 async function launchCalculator(page) {

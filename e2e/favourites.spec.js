@@ -1,8 +1,6 @@
-import { launch, openFood, openTab, tapButton } from './support/app';
+import { launch, openChicken, openTab, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { swipeLeft } from './support/gestures';
-
-const ROAST_CHICKEN_ID = 171477;
 
 const getFavouriteRows = page =>
   page.getByTestId('favourites-list').getByTestId(/^food-row-/);
@@ -11,7 +9,7 @@ const getEmptyState = page => page.getByText('Star foods to see them here');
 
 test.beforeEach(async ({ page }) => {
   await launch(page);
-  await openFood(page, 'chicken breast meat only roasted', ROAST_CHICKEN_ID);
+  await openChicken(page);
   await getStar(page).tap();
   await expect(page.getByText('Added to favourites')).toBeVisible();
 });

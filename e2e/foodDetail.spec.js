@@ -1,5 +1,11 @@
 import { DISCLAIMER } from '../src/constants/wording';
-import { launch, onScreen, openFood, runSql, tapButton } from './support/app';
+import {
+  launch,
+  onScreen,
+  openChicken,
+  runSql,
+  tapButton,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 
 const OFFLINE_MESSAGE = 'Full nutrition needs a connection';
@@ -10,9 +16,6 @@ const getProteinRow = page => page.getByTestId('nutrient-203');
 const getEnergyRow = page => page.getByTestId('nutrient-208');
 const getSkeleton = page =>
   page.getByTestId('full-nutrition').getByRole('progressbar');
-
-const openChicken = page =>
-  openFood(page, 'chicken breast meat only roasted', 171477);
 
 async function launchChicken(page, query) {
   await launch(page, query);

@@ -1,4 +1,4 @@
-import { launch, openFood, openTab, runSql, tapButton } from './support/app';
+import { launch, openChicken, openTab, runSql, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { swipeLeft } from './support/gestures';
 import {
@@ -9,9 +9,6 @@ import {
   launchWithGrocery,
   relaunchOnGrocery,
 } from './support/grocery';
-
-const openChicken = page =>
-  openFood(page, 'chicken breast meat only roasted', 171477);
 
 async function typeQuantity(page, label, text) {
   await getGroceryRow(page, label).getByRole('button').tap();

@@ -3,6 +3,7 @@ import {
   createHttpError,
   NutritionError,
 } from '../../src/services/nutritionError';
+import { pressControl, pressElement } from '../support/controls';
 import { createConnection, fetchStandInResponse } from '../support/nutrition';
 import { renderApp, settle } from '../support/renderApp';
 import { connect } from '../support/sqlite';
@@ -28,12 +29,7 @@ beforeEach(async () => {
   });
 });
 
-async function pressElement(element) {
-  fireEvent.press(element);
-  await settle();
-}
-
-const pressButton = name => pressElement(screen.getByRole('button', { name }));
+const pressButton = name => pressControl('button', name);
 const openFood = () => pressElement(screen.getByText('Soy protein isolate'));
 const getProteinRow = () => screen.getByTestId('nutrient-203');
 const stallNextRequest = () =>

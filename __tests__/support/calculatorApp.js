@@ -2,16 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { editLines } from '../../src/storage/calculatorLines.storage';
 import { writeSettings } from '../../src/storage/settings.storage';
 import { createLines, insertCalculations } from './calculatorData';
+import { pressElement } from './controls';
 import { renderApp, settle } from './renderApp';
 import { connect, launchDatabase } from './sqlite';
 
 // Shared by the tests of one file, so the catalogue is installed once.
 const connection = connect();
 
-export async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name })[0]);
-  await settle();
-}
+export const pressButton = name =>
+  pressElement(screen.getAllByRole('button', { name })[0]);
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -42,8 +41,7 @@ export async function seedUserData({
 /** Launches the app on the stored data and opens `toolName` from the Tools tab. */
 export async function launchTool(toolName) {
   await renderApp({ openDatabase: async () => connection });
-  fireEvent.press(screen.getByTestId('tab-tools'));
-  await settle();
+  await pressElement(screen.getByTestId('tab-tools'));
   await pressButton(toolName);
 }
 

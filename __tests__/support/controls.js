@@ -1,10 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { settle } from './renderApp';
 
-export async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
+export async function pressElement(element) {
+  fireEvent.press(element);
   await settle();
 }
+
+export const pressControl = (role, name) =>
+  pressElement(screen.getByRole(role, { name }));
 
 /** Delivers two presses in one batch, with no render between them. */
 export async function doublePressControl(role, name) {

@@ -25,6 +25,11 @@ export async function openFood(page, text, fdcId) {
   await onScreen(page.getByTestId(`food-row-${fdcId}`)).tap();
 }
 
+export const ROAST_CHICKEN_ID = 171477;
+
+export const openChicken = page =>
+  openFood(page, 'chicken breast meat only roasted', ROAST_CHICKEN_ID);
+
 /** Runs SQL behind the app's back. Restart the app to see its effect. */
 export const runSql = (page, sql, params = []) =>
   page.evaluate(args => globalThis.previewSql(...args), [sql, params]);

@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 import {
   launch,
   onScreen,
-  openFood,
+  openChicken,
+  ROAST_CHICKEN_ID,
   openTab,
   searchField,
   tapButton,
@@ -10,12 +11,7 @@ import {
 import { getCheckbox, openGrocery } from './grocery';
 import { getOption, getPregnancySwitch, getSuggestions } from './reference';
 
-const ROASTED_CHICKEN_ID = 171477;
-
 const getField = (page, name) => page.getByRole('textbox', { name });
-
-const openChicken = page =>
-  openFood(page, 'chicken breast meat only roasted', ROASTED_CHICKEN_ID);
 
 async function tourFoods(page, visitState) {
   await visitState('Foods', '7,793 foods');
@@ -111,7 +107,7 @@ async function tourCalculator(page, visitState) {
   await visitState('food picker', 'Everyday foods');
   await page
     .getByRole('dialog')
-    .getByTestId(`food-row-${ROASTED_CHICKEN_ID}`)
+    .getByTestId(`food-row-${ROAST_CHICKEN_ID}`)
     .tap();
   await getField(page, /^Grams/).fill('1,500');
   await visitState('invalid amount', 'left out');
